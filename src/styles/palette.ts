@@ -1,0 +1,77 @@
+import type { Risk } from '../domain/plan';
+import type { AccentName } from '../domain/schemas';
+import { ACCENT_COLORS, type ColorScheme } from './accents';
+
+const NEUTRAL_COLORS = {
+  light: {
+    background: '#F5F1E6',
+    surface: '#FFFFFF',
+    card: '#FFFFFFD9',
+    raised: '#FFFFFF',
+    input: '#F0EEE9',
+    border: '#E4E0D6',
+    text: '#1A1A1A',
+    secondaryText: '#5A5A5A',
+    onHeader: '#FFFFFF',
+    success: '#1B6B3A',
+    successContainer: '#DFF2E5',
+    warning: '#855400',
+    warningContainer: '#FCEFD0',
+    danger: '#B3261E',
+    dangerContainer: '#FCE4E1',
+    dangerFill: '#C5342A',
+    onDangerFill: '#FFFFFF',
+    inverseSurface: '#262626',
+    onInverseSurface: '#F5F5F5',
+    switchTrack: '#8C887E',
+    switchThumb: '#FFFFFF',
+    scrim: '#00000080',
+    shadow: '#3C2D1414',
+  },
+  dark: {
+    background: '#121212',
+    surface: '#1E1E1E',
+    card: '#212121E0',
+    raised: '#454545',
+    input: '#2C2C2C',
+    border: '#333333',
+    text: '#F5F5F5',
+    secondaryText: '#B0BEC5',
+    onHeader: '#FFFFFF',
+    success: '#5EE29A',
+    successContainer: '#173224',
+    warning: '#FFD740',
+    warningContainer: '#3A3214',
+    danger: '#FF8A80',
+    dangerContainer: '#3D1E1C',
+    dangerFill: '#C5342A',
+    onDangerFill: '#FFFFFF',
+    inverseSurface: '#F5F5F5',
+    onInverseSurface: '#1A1A1A',
+    switchTrack: '#6E6E6E',
+    switchThumb: '#FFFFFF',
+    scrim: '#000000A6',
+    shadow: '#00000040',
+  },
+} as const;
+
+export function getPalette(scheme: ColorScheme, accentName: AccentName) {
+  const accentColors = ACCENT_COLORS[scheme][accentName];
+  return {
+    ...NEUTRAL_COLORS[scheme],
+    ...accentColors,
+    backdropCircle: `${accentColors.accent}17` as const,
+  };
+}
+
+export type Palette = ReturnType<typeof getPalette>;
+export type ColorName = keyof Palette;
+
+/** The text colour and background of each risk level's badge. */
+export const RISK_COLORS = {
+  overdue: { text: 'onDangerFill', background: 'dangerFill' },
+  late: { text: 'danger', background: 'dangerContainer' },
+  atRisk: { text: 'warning', background: 'warningContainer' },
+  onTrack: { text: 'success', background: 'successContainer' },
+  done: { text: 'success', background: 'successContainer' },
+} as const satisfies Record<Risk, { text: ColorName; background: ColorName }>;
