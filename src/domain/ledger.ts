@@ -30,6 +30,23 @@ export function sumAmounts(entries: readonly LedgerEntry[]): number {
   return entries.reduce((sum, entry) => sum + entry.amount, 0);
 }
 
+/**
+ * The signed sum of the entries of `date`, as logged: +40 on Monday and −30 on Tuesday give 40 and
+ * −30. Entries dated after `today` count as today's.
+ *
+ * @param sortedEntries Entries ordered by `compareEntries`.
+ */
+export function sumLoggedAmounts(
+  sortedEntries: readonly LedgerEntry[],
+  date: CalendarDate,
+  today: CalendarDate,
+): number {
+  if (date > today) return 0;
+  const startIndex = findFirstIndex(sortedEntries, (entry) => entry.date >= date);
+  const endIndex = findFirstIndex(sortedEntries, (entry) => date < today && entry.date > date);
+  return sumAmounts(sortedEntries.slice(startIndex, endIndex));
+}
+
 /** An entry dated after `today`, which a trip west can cause, counts as today's. */
 function clampToToday(sortedEntries: readonly LedgerEntry[], today: CalendarDate) {
   const lastEntry = sortedEntries[sortedEntries.length - 1];

@@ -92,6 +92,11 @@ export function findPlannedFinishDay(project: PlanInput, schedule: Schedule): Da
   return findWorkdayUntil(schedule, deadline, project.bufferDays + 1);
 }
 
+/** The initial amount plus all entries, kept within 0..total: 20 and +5, −2 give 23. */
+export function computeDone(project: PlanInput, ledger: Ledger): number {
+  return Math.min(project.totalAmount, Math.max(0, project.initialDone + ledger.netAmount));
+}
+
 /** Computes every derived value of `project` on `today`. `entries` may be in any order. */
 export function computePlan(
   project: PlanInput,
@@ -102,13 +107,17 @@ export function computePlan(
   return computePlanFromLedger(project, ledger, today);
 }
 
-/** `computePlan` for callers that reuse one ledger. Its cost does not grow with the entry count. */
+/**
+ * `computePlan` for callers that reuse one ledger. Its cost does not grow with the entry count.
+ *
+ * @param schedule The schedule of `project`, for callers that reuse that too.
+ */
 export function computePlanFromLedger(
   project: PlanInput,
   ledger: Ledger,
   today: CalendarDate,
+  schedule: Schedule = createSchedule(project),
 ): Plan {
-  const schedule = createSchedule(project);
   const todayDay = toDayNumber(today);
   const startDay = toDayNumber(project.startDate);
   const deadlineDay = toDayNumber(project.deadline);
@@ -116,7 +125,7 @@ export function computePlanFromLedger(
   const finishDay = Math.max(plannedFinishDay, todayDay);
   const firstLaterDay = Math.max(todayDay + 1, startDay);
 
-  const done = Math.min(project.totalAmount, Math.max(0, project.initialDone + ledger.netAmount));
+  const done = computeDone(project, ledger);
   const remaining = project.totalAmount - done;
   const loggedToday = sumDailyAmounts(ledger, today, today);
 

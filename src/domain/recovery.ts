@@ -1,0 +1,79 @@
+import type { TrackedProject } from './appData';
+import { computeBaseline } from './baseline';
+import type { CalendarDate } from './calendar';
+import { computeDailyTarget, computePlanFromLedger, type Plan, type Risk } from './plan';
+import { getLedger, getPlan } from './projectPlans';
+import { findChangeFailure } from './projectRules';
+import { applyRecoveryChange, type RecoveryChange } from './recoveryChange';
+import { compareOutcomes, compareRisks, hasTimeLeft, isOnTrack, listGoals } from './recoveryGoals';
+import { listCandidateChanges, type SearchContext } from './recoverySearch';
+import type { Project } from './schemas';
+import { createSchedule } from './workdays';
+
+export { applyRecoveryChange, type RecoveryChange };
+
+const MAX_OPTION_COUNT = 3;
+const RECOVERABLE_RISKS: readonly Risk[] = ['overdue', 'late', 'atRisk'];
+
+export interface RecoveryOption {
+  change: RecoveryChange;
+  /** The changed project, with its new `baselineDate`. */
+  project: Project;
+  /** The plan of `project` today. */
+  plan: Plan;
+}
+
+function createSearchContext(tracked: TrackedProject, today: CalendarDate): SearchContext {
+  const ledger = getLedger(tracked.entries, today);
+  const schedule = createSchedule(tracked.project);
+  const project = applyRecoveryChange(tracked, { kind: 'acceptTarget' }, today);
+  const plan = computePlanFromLedger(project, ledger, today, schedule);
+  // Not `baselinePace`, which keeps falling once the planned finish has passed.
+  const { startAmount, workdayCount } = computeBaseline(tracked.project, ledger, today, schedule);
+  const originalPace = computeDailyTarget(project.totalAmount - startAmount, workdayCount);
+  const goals = listGoals(plan, originalPace, project.dailyCap);
+  return { tracked, today, ledger, schedule, replanned: { project, plan }, goals };
+}
+
+/** The valid changes that do better than re-planning alone: a lower risk or a lower daily amount. */
+function listHelpfulOptions(context: SearchContext): RecoveryOption[] {
+  const { tracked, today, ledger, replanned } = context;
+  return listCandidateChanges(context)
+    .map((change) => {
+      const project = applyRecoveryChange(tracked, change, today);
+      return { change, project, plan: computePlanFromLedger(project, ledger, today) };
+    })
+    .filter(({ plan }) => hasTimeLeft(plan) && compareOutcomes(plan, replanned.plan) < 0)
+    .filter(({ project }) => !findChangeFailure(project, tracked.project, ledger.netAmount, today));
+}
+
+/**
+ * The target can be accepted when the pace supports it: 12 a day at a pace of 12. A project without
+ * a pace can accept it only when none of `otherOptions` is on track.
+ */
+function canAcceptTarget(replanned: Plan, otherOptions: readonly RecoveryOption[]): boolean {
+  if (!isOnTrack(replanned)) return false;
+  return !replanned.isForecastEarly || !otherOptions.some(({ plan }) => isOnTrack(plan));
+}
+
+/**
+ * Up to three changes that help a project that is at risk, late or overdue, the smallest first.
+ * When more than three help, those with the least urgent resulting risk are kept.
+ */
+export function listRecoveryOptions(
+  tracked: TrackedProject,
+  today: CalendarDate,
+): RecoveryOption[] {
+  if (tracked.project.status !== 'active') return [];
+  if (!RECOVERABLE_RISKS.includes(getPlan(tracked, today).risk)) return [];
+
+  const context = createSearchContext(tracked, today);
+  const options = listHelpfulOptions(context);
+  if (canAcceptTarget(context.replanned.plan, options)) {
+    options.unshift({ change: { kind: 'acceptTarget' }, ...context.replanned });
+  }
+  const bestOptions = [...options]
+    .sort((first, second) => compareRisks(first.plan, second.plan))
+    .slice(0, MAX_OPTION_COUNT);
+  return options.filter((option) => bestOptions.includes(option));
+}
