@@ -35,16 +35,34 @@ function createSearchContext(tracked: TrackedProject, today: CalendarDate): Sear
   return { tracked, today, ledger, schedule, replanned: { project, plan }, goals };
 }
 
-/** The valid changes that do better than re-planning alone: a lower risk or a lower daily amount. */
+function createOption(context: SearchContext, change: RecoveryChange): RecoveryOption {
+  const { tracked, today, ledger } = context;
+  const project = applyRecoveryChange(tracked, change, today);
+  const hasSameDaysOff = project.offDates === tracked.project.offDates;
+  const schedule = hasSameDaysOff ? context.schedule : createSchedule(project);
+  return { change, project, plan: computePlanFromLedger(project, ledger, today, schedule) };
+}
+
+/** The changes that do better than re-planning alone: a lower risk or a lower daily amount. */
 function listHelpfulOptions(context: SearchContext): RecoveryOption[] {
-  const { tracked, today, ledger, replanned } = context;
   return listCandidateChanges(context)
-    .map((change) => {
-      const project = applyRecoveryChange(tracked, change, today);
-      return { change, project, plan: computePlanFromLedger(project, ledger, today) };
-    })
-    .filter(({ plan }) => hasTimeLeft(plan) && compareOutcomes(plan, replanned.plan) < 0)
-    .filter(({ project }) => !findChangeFailure(project, tracked.project, ledger.netAmount, today));
+    .map((change) => createOption(context, change))
+    .filter(({ plan }) => hasTimeLeft(plan) && compareOutcomes(plan, context.replanned.plan) < 0);
+}
+
+/** The valid `options` with the least urgent risk. Validation is slow, so it stops at three. */
+function selectBestOptions(
+  { tracked, ledger, today }: SearchContext,
+  options: readonly RecoveryOption[],
+): RecoveryOption[] {
+  const rankedOptions = [...options].sort((first, second) => compareRisks(first.plan, second.plan));
+  const bestOptions = new Set<RecoveryOption>();
+  for (const option of rankedOptions) {
+    if (bestOptions.size === MAX_OPTION_COUNT) break;
+    const failure = findChangeFailure(option.project, tracked.project, ledger.netAmount, today);
+    if (!failure) bestOptions.add(option);
+  }
+  return options.filter((option) => bestOptions.has(option));
 }
 
 /**
@@ -68,12 +86,8 @@ export function listRecoveryOptions(
   if (!RECOVERABLE_RISKS.includes(getPlan(tracked, today).risk)) return [];
 
   const context = createSearchContext(tracked, today);
-  const options = listHelpfulOptions(context);
-  if (canAcceptTarget(context.replanned.plan, options)) {
-    options.unshift({ change: { kind: 'acceptTarget' }, ...context.replanned });
-  }
-  const bestOptions = [...options]
-    .sort((first, second) => compareRisks(first.plan, second.plan))
-    .slice(0, MAX_OPTION_COUNT);
-  return options.filter((option) => bestOptions.includes(option));
+  const options = selectBestOptions(context, listHelpfulOptions(context));
+  if (!canAcceptTarget(context.replanned.plan, options)) return options;
+  const acceptance: RecoveryOption = { change: { kind: 'acceptTarget' }, ...context.replanned };
+  return selectBestOptions(context, [acceptance, ...options]);
 }

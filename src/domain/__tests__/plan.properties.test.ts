@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { assertProperty, newProjectArbitrary, scenarioArbitrary } from '../../../test/arbitraries';
 import { buildEntry } from '../../../test/factories';

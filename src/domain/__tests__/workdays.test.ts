@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { assertProperty, createDateArbitrary, daysOffArbitrary } from '../../../test/arbitraries';
 import { MONDAY, WEDNESDAY } from '../../../test/factories';
