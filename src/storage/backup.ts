@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import type { AppData, TrackedProject } from '../domain/appData';
-import { formatNumber } from '../domain/format';
+import { type AppData, countEntries, type TrackedProject } from '../domain/appData';
+import { formatCount, formatNumber } from '../domain/format';
 import { compareEntries } from '../domain/ledger';
 import { MAX_BACKUP_BYTES, MAX_ENTRY_COUNT, MAX_PROJECT_COUNT } from '../domain/limits';
 import { createFailure, createSuccess, type Failure, type Result } from '../domain/result';
@@ -39,6 +39,9 @@ const backupSchema = v.object({
   ...headerSchema.entries,
   schemaVersion: v.literal(SCHEMA_VERSION),
   exportedAt: timestampSchema,
+  // The counts reveal a project or entry that was lost without breaking the JSON.
+  projectCount: v.number(),
+  entryCount: v.number(),
   settings: settingsSchema,
   projects: v.array(projectSchema),
   entries: v.array(entrySchema),
@@ -54,6 +57,8 @@ export function serializeBackup(data: AppData, exportedAt: string): string {
     format: BACKUP_FORMAT,
     schemaVersion: SCHEMA_VERSION,
     exportedAt,
+    projectCount: data.projects.length,
+    entryCount: countEntries(data),
     settings: data.settings,
     projects: data.projects.map(({ project }) => project),
     entries: data.projects.flatMap(({ entries }) => entries),
@@ -77,6 +82,16 @@ function findLimitFailure(document: unknown): Failure | null {
   return createContentFailure(
     `It has ${formatNumber(limit.count)} ${limit.noun}, and Countback holds up to ${formatNumber(limit.maxCount)}.`,
   );
+}
+
+function findCountMismatch({ projects, projectCount, entries, entryCount }: BackupDocument) {
+  if (projects.length !== projectCount) {
+    return `It should hold ${formatCount(projectCount, 'project')} but holds ${formatNumber(projects.length)}.`;
+  }
+  if (entries.length !== entryCount) {
+    return `It should hold ${formatCount(entryCount, 'entry', 'entries')} but holds ${formatNumber(entries.length)}.`;
+  }
+  return null;
 }
 
 function groupEntries({ projects, entries }: BackupDocument): Result<TrackedProject[]> {
@@ -107,7 +122,7 @@ function validateDocument(document: unknown): Result<Backup> {
   if (!result.success) return createContentFailure(describeBackupIssue(result.issues[0]));
   const projects = groupEntries(result.output);
   if (!projects.ok) return projects;
-  const inconsistency = findInconsistency(projects.value);
+  const inconsistency = findInconsistency(projects.value) ?? findCountMismatch(result.output);
   if (inconsistency) return createContentFailure(inconsistency);
 
   const { settings, exportedAt } = result.output;
