@@ -5,6 +5,8 @@ import type { WidgetIcon } from './widgetIcons';
 
 /** The largest target whose caption fits beside the number in the small widget. */
 const MAX_INLINE_TARGET = 99;
+/** The longest target text that keeps its unit in the medium widget. */
+const MAX_DETAIL_LENGTH = 14;
 
 /** The part of a widget that depends on the kind of day. */
 export interface DayDescription {
@@ -33,7 +35,7 @@ function describeTarget({ unit }: WidgetSnapshot, day: WidgetDay): DayDescriptio
     caption: `of ${formatNumber(day.todayTarget)} to go`,
     isCaptionInline: day.todayTarget <= MAX_INLINE_TARGET,
     ringCaption: 'to go',
-    detail: `Target ${target}`,
+    detail: `Target ${target.length <= MAX_DETAIL_LENGTH ? target : formatNumber(day.todayTarget)}`,
     summary: `${remaining} of ${target} to go today`,
     progress: 1 - day.remainingToday / day.todayTarget,
     tone: 'accent',
@@ -46,7 +48,7 @@ function describeBufferDay(snapshot: WidgetSnapshot, day: WidgetDay): DayDescrip
     ...description,
     caption: `${description.caption} · Buffer day`,
     isCaptionInline: false,
-    detail: `Buffer day, target ${formatNumber(day.todayTarget)}`,
+    detail: `Buffer target ${formatNumber(day.todayTarget)}`,
     summary: `Buffer day. ${description.summary}`,
   };
 }
@@ -56,7 +58,7 @@ function describeOverdueDay({ unit, done, totalAmount }: WidgetSnapshot): DayDes
     headline: formatNumber(totalAmount - done),
     caption: `${unit} left in total`,
     isCaptionInline: false,
-    ringCaption: 'left in total',
+    ringCaption: 'overdue',
     detail: 'Set a new deadline',
     summary: `${formatAmount(totalAmount - done, unit)} left in total`,
     progress: done / totalAmount,

@@ -53,10 +53,10 @@ const NO_FOCUS_MODEL: MessageModel = {
 export const OUT_OF_DATE_MODEL: MessageModel = {
   kind: 'message',
   icon: 'refresh',
-  message: 'Open Countback to see today’s plan.',
+  message: 'Open Countback to update.',
   shortMessage: 'Open app',
   url: HOME_URL,
-  accessibilityLabel: 'Open Countback to see today’s plan.',
+  accessibilityLabel: 'Open Countback to update.',
 };
 
 function createProjectModel(snapshot: WidgetSnapshot, day: WidgetDay, url: string): ProjectModel {

@@ -83,7 +83,7 @@ export const WIDGET_CASES: WidgetCase[] = [
     snapshot: buildSnapshot({ bufferDays: 2, dailyCap: 20 }, [{ amount: 20 }]),
     date: THURSDAY,
     small: ['30', 'of 30 to go · Buffer day', 'Late'],
-    medium: ['30', 'Thu, Jan 14 · Buffer day, target 30', 'Late'],
+    medium: ['30', 'Thu, Jan 14 · Buffer target 30', 'Late'],
     circular: ['30', 'to go'],
   },
   {
@@ -91,8 +91,8 @@ export const WIDGET_CASES: WidgetCase[] = [
     snapshot: buildSnapshot({}, [{ amount: 38 }]),
     date: '2027-01-18',
     small: ['12', 'pages left in total', 'Overdue'],
-    medium: ['12', 'left in total', 'Mon, Jan 18 · Set a new deadline', 'Overdue'],
-    circular: ['12', 'left in total'],
+    medium: ['12', 'overdue', 'Mon, Jan 18 · Set a new deadline', 'Overdue'],
+    circular: ['12', 'overdue'],
   },
   {
     state: 'finished',
@@ -112,7 +112,7 @@ export const WIDGET_CASES: WidgetCase[] = [
     }),
     date: MONDAY,
     small: [LONG_NAME, '1,000,000', 'of 1,000,000 to go', 'Due today'],
-    medium: [LONG_NAME, '1,000,000', 'Mon, Jan 11 · Target 1,000,000 translations'],
+    medium: [LONG_NAME, '1,000,000', 'Mon, Jan 11 · Target 1,000,000'],
     circular: ['1,000,000'],
   },
   {
@@ -127,8 +127,8 @@ export const WIDGET_CASES: WidgetCase[] = [
     state: 'out of date',
     snapshot: buildSnapshot(),
     date: '2027-01-25',
-    small: ['Open Countback to see today’s plan.'],
-    medium: ['Open Countback to see today’s plan.'],
+    small: ['Open Countback to update.'],
+    medium: ['Open Countback to update.'],
     circular: ['Open app'],
   },
   {

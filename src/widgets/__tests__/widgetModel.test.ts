@@ -26,7 +26,7 @@ describe('createWidgetModel', () => {
   it.each(['2027-01-10', '2027-01-25'])('shows no number on %s, outside the snapshot', (date) => {
     expect(createWidgetModel(buildSnapshot(), date)).toMatchObject({
       kind: 'message',
-      message: 'Open Countback to see today’s plan.',
+      message: 'Open Countback to update.',
     });
   });
 

@@ -120,8 +120,8 @@ describe('the headless task', () => {
   it.each([
     [TUESDAY, '10'],
     [WEDNESDAY, '14'],
-    ['2027-01-25', 'Open Countback to see today’s plan.'],
-    ['2027-01-10', 'Open Countback to see today’s plan.'],
+    ['2027-01-25', 'Open Countback to update.'],
+    ['2027-01-10', 'Open Countback to update.'],
   ])('on %s shows %s after 10 were logged on Monday', async (date, expectedText) => {
     await deviceWidgetPublisher.publish(buildSnapshot({}, [{ amount: 10 }]));
     jest.setSystemTime(toInstant(date, '00:10'));
@@ -153,9 +153,7 @@ describe('the headless task', () => {
 
       await runHeadlessTask(SMALL);
 
-      expect(listTexts(getLastDrawing(SMALL).light)).toEqual([
-        'Open Countback to see today’s plan.',
-      ]);
+      expect(listTexts(getLastDrawing(SMALL).light)).toEqual(['Open Countback to update.']);
     },
   );
 

@@ -101,8 +101,8 @@ describe('the timeline', () => {
   it.each([
     [TUESDAY, '10'],
     [WEDNESDAY, '14'],
-    ['2027-06-01', 'Open Countback to see today’s plan.'],
-    ['2026-12-01', 'Open Countback to see today’s plan.'],
+    ['2027-06-01', 'Open Countback to update.'],
+    ['2026-12-01', 'Open Countback to update.'],
   ])('on %s shows %s after 10 were logged on Monday', async (date, expectedText) => {
     await deviceWidgetPublisher.publish(buildSnapshot({}, [{ amount: 10 }]));
 

@@ -18,8 +18,8 @@ interface Size {
 }
 
 /** The sizes at which the layouts have a scale of 1. */
-const SMALL_SIZE: Size = { width: 164, height: 164 };
-const MEDIUM_SIZE: Size = { width: 340, height: 150 };
+const SMALL_SIZE: Size = { width: 156, height: 164 };
+const MEDIUM_SIZE: Size = { width: 330, height: 150 };
 const MIN_MEDIUM_WIDTH = 250;
 const MAX_SCALE = 1.2;
 const PADDING = 14;

@@ -29,7 +29,7 @@ function Headline({ model, theme: { colors, scale } }: ProjectProps) {
         {model.icon && <Icon name={model.icon} size={20 * scale} color={colors.tone} />}
         <TextLine
           text={model.headline}
-          size={(model.icon ? 21 : 30) * scale}
+          size={(model.icon ? 19 : 30) * scale}
           color={colors.tone}
           weight="bold"
         />

@@ -49,7 +49,7 @@ export function LockScreenLayout(props: WidgetProps, environment: WidgetEnvironm
   const renderCircle = (progress: number, headline: string, caption: string, icon?: WidgetIcon) => (
     <ZStack>
       <Gauge value={progress} modifiers={[gaugeStyle('circularCapacity')]} />
-      <VStack spacing={0} modifiers={[frame({ width: 40 })]}>
+      <VStack spacing={0} modifiers={[frame({ width: 38 })]}>
         {icon ? renderIcon(icon, 16) : renderText(headline, 20, true, 0.3)}
         {renderText(caption, 9)}
       </VStack>
