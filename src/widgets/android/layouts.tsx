@@ -54,7 +54,7 @@ export function SmallLayout({ model, theme, width }: ProjectLayoutProps) {
       <FlexWidget style={{ flex: 1, height: 0 }} />
       <Headline model={model} theme={theme} />
       <ProgressBar progress={model.progress} width={width} color={colors.tone} theme={theme} />
-      <Footer model={model} dueText={model.shortDueText} fontSize={12 * scale} theme={theme} />
+      <Footer model={model} dueText={model.shortDueText} fontSize={11 * scale} theme={theme} />
     </FlexWidget>
   );
 }
@@ -145,7 +145,7 @@ export function MessageLayout({ model, theme }: { model: MessageModel; theme: Wi
         allowFontScaling={false}
         style={{
           color: colors.text,
-          fontSize: 17 * scale,
+          fontSize: 16 * scale,
           fontFamily: FONT_FAMILIES.semibold,
           textAlign: 'center',
         }}
