@@ -91,3 +91,14 @@ export function formatDaysLeft(daysLeft: number): string {
   if (daysLeft === 0) return 'Due today';
   return `${formatCount(Math.abs(daysLeft), 'day')} ${daysLeft > 0 ? 'left' : 'overdue'}`;
 }
+
+/**
+ * Abbreviates a number from `threshold` up, for a narrow column: `1.7k`, `50k`, `1M`. Hermes on iOS
+ * has no compact notation.
+ */
+export function formatCompactNumber(value: number, threshold: number): string {
+  if (Math.abs(value) < threshold) return formatNumber(value);
+  const thousands = value / 1_000;
+  if (Math.abs(Math.round(thousands)) >= 1_000) return `${formatNumber(thousands / 1_000)}M`;
+  return `${formatNumber(Math.abs(thousands) < 10 ? thousands : Math.round(thousands))}k`;
+}
