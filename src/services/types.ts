@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 
 import type { CalendarDate } from '../domain/calendar';
-import type { ReminderKind, WeekStart } from '../domain/schemas';
+import type { ReminderKind, Settings, WeekStart } from '../domain/schemas';
 import type { WidgetSnapshot } from '../domain/widgetSnapshot';
 
 export type Unsubscribe = () => void;
@@ -100,13 +100,19 @@ export interface Lifecycle {
   /** True when the device's time zone differs from the one at launch. */
   hasTimeZoneChanged(): boolean;
   reloadApp(): Promise<void>;
+}
+
+export interface SystemUi {
   hideSplashScreen(): void;
+  /** Matches the keyboard, the system's dialogs and the window behind the app to the theme. */
+  applyTheme(mode: Settings['themeMode'], backgroundColor: string): void;
 }
 
 export interface DeviceInfo {
   appVersion: string;
   weekStart: WeekStart;
   uses24HourClock: boolean;
+  isRightToLeft: boolean;
 }
 
 export interface TimePickerProps {
@@ -132,6 +138,7 @@ export interface Services {
   lifecycle: Lifecycle;
   links: Links;
   notifier: Notifier;
+  systemUi: SystemUi;
   /** A compact control that shows a time and lets the user change it. */
   TimePicker: ComponentType<TimePickerProps>;
   widgetPublisher: WidgetPublisher;

@@ -23,3 +23,9 @@ export function toInstant(date: CalendarDate, time = '00:00'): Date {
 export function toMoment(instant: Date): Moment {
   return { today: toLocalDate(instant), timestamp: instant.toISOString() };
 }
+
+/** An instant that shows `time` (`HH:mm`), for pickers and formatters that take only a `Date`. */
+export function toTimeInstant(time: string): Date {
+  // No time zone changed its clocks on this date, so every time exists on it.
+  return toInstant('2020-01-15', time);
+}

@@ -1,0 +1,131 @@
+import { type AppData, createEmptyData } from '../domain/appData';
+import { createFailure, type Result } from '../domain/result';
+import type { OutgoingFile } from '../services/types';
+import { type Backup, parseBackup, readBackupFile, serializeBackup } from '../storage/backup';
+import { serializeEntriesCsv } from '../storage/entriesCsv';
+import type { LaunchProblem, LaunchState } from './state';
+import type { StoreCore } from './storeCore';
+
+/** Loading, exporting, replacing and deleting the data as a whole. */
+export function createDataActions(core: StoreCore) {
+  const { deviceInfo, files } = core.services;
+  /** The data that needs no new automatic backup; null when the backup is known to be missing. */
+  let backedUpData: AppData | null = null;
+
+  function createBlockedState(
+    problem: LaunchProblem,
+    backupText: string | null = null,
+  ): LaunchState {
+    const backup = backupText === null ? null : parseBackup(backupText);
+    return { status: 'blocked', problem, automaticBackup: backup?.ok ? backup.value : null };
+  }
+
+  async function readLaunchState(): Promise<{ launch: LaunchState; data?: AppData }> {
+    const result = await core.storage.load();
+    if (result.status === 'loaded') return { launch: { status: 'ready' }, data: result.data };
+    if (result.status === 'newer' || result.status === 'unreadable') {
+      return { launch: createBlockedState(result.status) };
+    }
+    const backupText = await files.readAutomaticBackup();
+    if (result.status === 'corrupt') return { launch: createBlockedState('corrupt', backupText) };
+    // AsyncStorage can silently come back empty. Only the backup shows that there was data.
+    return {
+      launch: backupText === null ? { status: 'ready' } : createBlockedState('missing', backupText),
+    };
+  }
+
+  function loadData(): Promise<void> {
+    return core.enqueue(async () => {
+      const loaded = await readLaunchState().catch(() => ({
+        launch: createBlockedState('unreadable'),
+      }));
+      core.state.setState({ ...loaded, today: core.getMoment().today });
+      backedUpData = core.state.getState().data;
+    });
+  }
+
+  /** Does nothing unless the projects or settings changed since the last backup. */
+  function writeAutomaticBackup(): Promise<void> {
+    return core.enqueue(async () => {
+      const { data, launch } = core.state.getState();
+      const isUnchanged =
+        data.projects === backedUpData?.projects && data.settings === backedUpData.settings;
+      if (launch.status !== 'ready' || isUnchanged) return;
+      try {
+        await files.writeAutomaticBackup(serializeBackup(data, core.getMoment().timestamp));
+        backedUpData = data;
+      } catch {
+        core.showToast({
+          tone: 'error',
+          message: 'Couldn’t write the automatic backup.',
+          detail: 'Your phone may be low on space.',
+        });
+      }
+    });
+  }
+
+  async function exportFile(
+    baseName: string,
+    format: OutgoingFile['format'],
+    serialize: (data: AppData, timestamp: string) => string,
+  ): Promise<void> {
+    const { today, timestamp } = core.getMoment();
+    try {
+      const text = await core.enqueue(async () => serialize(core.state.getState().data, timestamp));
+      await files.shareFile({ name: `${baseName}-${today}.${format}`, format, text });
+    } catch {
+      core.showToast({ tone: 'error', message: 'Couldn’t export the file.' });
+    }
+  }
+
+  /** Lets the user pick a backup and validates it. Resolves to null when they cancel. */
+  async function pickBackup(): Promise<Result<Backup> | null> {
+    try {
+      const file = await files.pickFile();
+      return file && (await readBackupFile(file));
+    } catch {
+      return createFailure('The file could not be opened.');
+    }
+  }
+
+  function restoreBackup(backup: Backup): Promise<boolean> {
+    return core.enqueue(async () => {
+      const result = await core.commitData(backup.data);
+      if (!result.ok) {
+        core.showToast({ tone: 'error', message: result.message });
+        return false;
+      }
+      core.state.setState({ launch: { status: 'ready' } });
+      core.showToast({ tone: 'success', message: 'Backup restored' });
+      return true;
+    });
+  }
+
+  function deleteAllData(): Promise<void> {
+    return core.enqueue(async () => {
+      try {
+        // The backup goes first: left beside an empty store, it would be offered as lost data.
+        backedUpData = null;
+        await files.deleteAutomaticBackup();
+        await files.deleteTemporaryFiles();
+        await core.storage.erase();
+      } catch {
+        core.showToast({ tone: 'error', message: 'Couldn’t delete your data. Please try again.' });
+        return;
+      }
+      backedUpData = createEmptyData(deviceInfo.weekStart);
+      core.state.setState({ launch: { status: 'ready' }, data: backedUpData });
+      core.showToast({ tone: 'deleted', message: 'All data deleted' });
+    });
+  }
+
+  return {
+    loadData,
+    writeAutomaticBackup,
+    exportBackup: () => exportFile('countback-backup', 'json', serializeBackup),
+    exportEntries: () => exportFile('countback-entries', 'csv', serializeEntriesCsv),
+    pickBackup,
+    restoreBackup,
+    deleteAllData,
+  };
+}
