@@ -27,6 +27,7 @@ const NEUTRAL_COLORS = {
     switchThumb: '#FFFFFF',
     scrim: '#00000080',
     shadow: '#3C2D1414',
+    raisedShadow: '#3C1E2847',
   },
   dark: {
     background: '#121212',
@@ -52,6 +53,7 @@ const NEUTRAL_COLORS = {
     switchThumb: '#FFFFFF',
     scrim: '#000000A6',
     shadow: '#00000040',
+    raisedShadow: '#00000080',
   },
 } as const;
 
@@ -67,11 +69,28 @@ export function getPalette(scheme: ColorScheme, accentName: AccentName) {
 export type Palette = ReturnType<typeof getPalette>;
 export type ColorName = keyof Palette;
 
-/** The text colour and background of each risk level's badge. */
+export interface ColorPair {
+  text: ColorName;
+  background: ColorName;
+}
+
+/** The text and background colours of buttons, badges and notices. */
+export const TONE_COLORS = {
+  primary: { text: 'onAccent', background: 'accent' },
+  accent: { text: 'onAccentContainer', background: 'accentContainer' },
+  neutral: { text: 'secondaryText', background: 'input' },
+  success: { text: 'success', background: 'successContainer' },
+  warning: { text: 'warning', background: 'warningContainer' },
+  danger: { text: 'danger', background: 'dangerContainer' },
+  destructive: { text: 'onDangerFill', background: 'dangerFill' },
+} as const satisfies Record<string, ColorPair>;
+
+export type Tone = keyof typeof TONE_COLORS;
+
 export const RISK_COLORS = {
-  overdue: { text: 'onDangerFill', background: 'dangerFill' },
-  late: { text: 'danger', background: 'dangerContainer' },
-  atRisk: { text: 'warning', background: 'warningContainer' },
-  onTrack: { text: 'success', background: 'successContainer' },
-  done: { text: 'success', background: 'successContainer' },
-} as const satisfies Record<Risk, { text: ColorName; background: ColorName }>;
+  overdue: TONE_COLORS.destructive,
+  late: TONE_COLORS.danger,
+  atRisk: TONE_COLORS.warning,
+  onTrack: TONE_COLORS.success,
+  done: TONE_COLORS.success,
+} as const satisfies Record<Risk, ColorPair>;

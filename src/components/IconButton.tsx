@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+
+import { useAppTheme } from '../contexts/ThemeContext';
+import type { ColorName } from '../styles/palette';
+import { MIN_TARGET_SIZE } from '../styles/tokens';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface IconButtonProps extends TouchableProps {
+  icon: IconName;
+  /** The accessibility label. */
+  label: string;
+  color?: ColorName;
+  background?: ColorName;
+}
+
+export function IconButton({ icon, label, color, background, style, ...props }: IconButtonProps) {
+  const { colors } = useAppTheme();
+  return (
+    <Touchable
+      {...props}
+      aria-label={label}
+      style={[
+        styles.button,
+        background && { backgroundColor: colors[background] },
+        props.disabled && styles.disabled,
+        style,
+      ]}
+    >
+      <Icon name={icon} size={22} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 14,
+  },
+  disabled: { opacity: 0.35 },
+});

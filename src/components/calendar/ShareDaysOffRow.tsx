@@ -1,0 +1,47 @@
+import { useAppState, useToday } from '../../contexts/StoreContext';
+import type { CalendarDate } from '../../domain/calendar';
+import { formatCount } from '../../domain/format';
+import { shareDaysOffWithOthers } from '../../domain/projects';
+import { describeRefusedProjects } from '../../utils/daysOffText';
+import { Notice } from '../Notice';
+import { SwitchRow } from '../SwitchRow';
+
+interface ShareDaysOffRowProps {
+  /** Null for a project that is not saved yet. */
+  projectId: string | null;
+  dates: readonly CalendarDate[];
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+/** Offers to add `dates` to the other active projects. It is absent when there are none. */
+export function ShareDaysOffRow({ projectId, dates, value, onChange }: ShareDaysOffRowProps) {
+  const data = useAppState((state) => state.data);
+  const today = useToday();
+  const hasOthers = data.projects.some(
+    ({ project }) => project.status === 'active' && project.id !== projectId,
+  );
+  if (!hasOthers) return null;
+
+  const { changed, refused } = shareDaysOffWithOthers(data, projectId, dates, today);
+  const refusal = describeRefusedProjects(refused);
+  return (
+    <>
+      <SwitchRow
+        title="Add to all active projects"
+        subtitle={
+          dates.length > 0
+            ? `Changes ${formatCount(changed.length, 'other project')}`
+            : 'Enter a holiday once'
+        }
+        value={value}
+        onChange={onChange}
+      />
+      {value && refusal && (
+        <Notice tone="warning" icon="alert-triangle">
+          {refusal}
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+
+import { useAppTheme } from '../../contexts/ThemeContext';
+import type { EntryMode } from '../../domain/entryForm';
+import { COMPACT_FONT_SCALE, FONT_FAMILIES, MIN_TARGET_SIZE, SPACE } from '../../styles/tokens';
+import { AppText } from '../AppText';
+
+const SIGNS: Record<EntryMode, string> = { add: '+', subtract: '−', set: '' };
+const MAX_FONT_SIZE = 56;
+/** The width of the widest Outfit Bold digit, as a fraction of the font size. */
+const DIGIT_WIDTH = 0.68;
+
+interface AmountInputProps {
+  mode: EntryMode;
+  value: string;
+  unit: string;
+  autoFocus: boolean;
+  onChangeText(text: string): void;
+  onSubmit(): void;
+}
+
+/** The entry sheet's large number. It shrinks to keep a long amount on one line. */
+export function AmountInput({
+  mode,
+  value,
+  unit,
+  autoFocus,
+  onChangeText,
+  onSubmit,
+}: AmountInputProps) {
+  const { colors } = useAppTheme();
+  const { width: windowWidth } = useWindowDimensions();
+  const characterCount = Math.max(1, value.length);
+  const fontSize = Math.min(MAX_FONT_SIZE, (windowWidth * 0.6) / (characterCount * DIGIT_WIDTH));
+  const width = characterCount * DIGIT_WIDTH * fontSize + SPACE.sm;
+  const hasTypedSign = /^\s*[+\-−]/.test(value);
+  return (
+    <View style={styles.row}>
+      <AppText
+        aria-hidden
+        weight="bold"
+        maxFontSizeMultiplier={1}
+        style={{ fontSize, lineHeight: fontSize * 1.25 }}
+      >
+        {hasTypedSign ? '' : SIGNS[mode]}
+      </AppText>
+      <TextInput
+        aria-label="Amount"
+        value={value}
+        onChangeText={onChangeText}
+        onSubmitEditing={onSubmit}
+        autoFocus={autoFocus}
+        inputMode="numeric"
+        selectTextOnFocus
+        maxFontSizeMultiplier={1}
+        placeholder="0"
+        placeholderTextColor={colors.switchTrack}
+        cursorColor={colors.accent}
+        hitSlop={{ left: windowWidth / 4, right: windowWidth / 4 }}
+        style={[styles.input, { width, fontSize, color: colors.text }]}
+      />
+      <AppText
+        variant="subheading"
+        weight="regular"
+        color="secondaryText"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.unit}
+      >
+        {unit}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
+  input: {
+    minWidth: MIN_TARGET_SIZE,
+    height: 72,
+    padding: 0,
+    fontFamily: FONT_FAMILIES.bold,
+    textAlign: 'center',
+  },
+  unit: { marginTop: SPACE.xl },
+});

@@ -1,0 +1,8 @@
+import { type Context, use } from 'react';
+
+export function useRequiredContext<T>(context: Context<T | null>): T {
+  const value = use(context);
+  if (value === null)
+    throw new Error(`${context.displayName} has no provider above this component.`);
+  return value;
+}
