@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import { App } from './App';
+import { createDeviceServices } from './src/services/device/createDeviceServices';
+import { registerWidgets } from './src/widgets/registerWidgets';
+
+void preventAutoHideAsync();
+registerWidgets();
+
+const services = createDeviceServices();
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '../../components/Button';
+import { useActions } from '../../contexts/StoreContext';
+import type { Plan } from '../../domain/plan';
+import type { Project } from '../../domain/schemas';
+
+/** The way out of a finished or overdue project. Other projects need none. */
+export function NextStepButton({ project: { id, name }, plan }: { project: Project; plan: Plan }) {
+  const navigation = useNavigation();
+  const { setProjectStatus } = useActions();
+  if (plan.risk === 'done') {
+    return (
+      <Button
+        label="Mark complete"
+        aria-label={`Mark complete, ${name}`}
+        icon="check-circle"
+        tone="success"
+        size="small"
+        onPress={() => setProjectStatus(id, 'completed')}
+      />
+    );
+  }
+  if (plan.risk !== 'overdue') return null;
+  return (
+    <Button
+      label="Set a new deadline"
+      aria-label={`Set a new deadline, ${name}`}
+      icon="flag"
+      tone="danger"
+      size="small"
+      onPress={() => navigation.navigate('ProjectDetail', { projectId: id })}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { useAppTheme } from '../../contexts/ThemeContext';
+import { type CalendarDate, getDayOfMonth } from '../../domain/calendar';
+import { formatAmount, formatCompactNumber, formatDate, formatNumber } from '../../domain/format';
+import type { CalendarDay } from '../../domain/planCalendar';
+import type { Project } from '../../domain/schemas';
+import { TONE_COLORS } from '../../styles/palette';
+import { RADIUS } from '../../styles/tokens';
+import { getDayKind } from './dayKinds';
+
+interface PlanDayCellProps {
+  day: CalendarDay;
+  project: Project;
+  today: CalendarDate;
+  onPress(): void;
+}
+
+function describeCell(day: CalendarDay, unit: string, today: CalendarDate): string {
+  const facts = [
+    formatDate(day.date, 'long', today),
+    day.date === today && 'today',
+    day.target !== null && `target ${formatAmount(day.target, unit)}`,
+    day.runningTotal !== null && `up to ${formatNumber(day.runningTotal)}`,
+    day.logged !== 0 && `logged ${formatAmount(day.logged, unit)}`,
+    day.isDayOff && 'day off',
+    day.isBuffer && 'buffer day',
+    day.isDeadline && 'deadline',
+  ];
+  return facts.filter(Boolean).join(', ');
+}
+
+export function PlanDayCell({ day, project, today, onPress }: PlanDayCellProps) {
+  const { colors } = useAppTheme();
+  const kind = getDayKind(day, project, today);
+  const colorPair = kind && TONE_COLORS[kind.tone];
+  const color = colorPair?.text ?? 'secondaryText';
+  const amount =
+    day.logged !== 0 && day.logged >= (day.target ?? -Infinity) ? day.logged : day.target;
+  const isOutsidePlan =
+    day.date > today && (day.date > project.deadline || day.date < project.startDate);
+  return (
+    <Touchable
+      aria-label={describeCell(day, project.unit, today)}
+      disabled={isOutsidePlan}
+      onPress={onPress}
+      style={[
+        styles.cell,
+        colorPair && { backgroundColor: colors[colorPair.background] },
+        day.date === today && [styles.today, { borderColor: colors.text }],
+        isOutsidePlan && styles.disabled,
+      ]}
+    >
+      <View style={styles.line}>
+        {amount !== null && day.isDeadline && <Icon name="flag" size={10} color={color} />}
+        <AppText variant="caption" color={color} maxFontSizeMultiplier={1.15}>
+          {formatNumber(getDayOfMonth(day.date))}
+        </AppText>
+      </View>
+      <View style={styles.line}>
+        {amount === null ? (
+          kind && <Icon name={kind.icon} size={13} color={color} />
+        ) : (
+          <AppText
+            variant={Math.abs(amount) < 1_000 ? 'small' : 'caption'}
+            weight="bold"
+            color={color}
+            maxFontSizeMultiplier={1}
+            style={styles.amount}
+          >
+            {formatCompactNumber(amount, 10_000)}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { alignItems: 'center', justifyContent: 'center', height: 48, borderRadius: RADIUS.pill },
+  today: { borderWidth: 1.5 },
+  disabled: { opacity: 0.45 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 2, height: 19 },
+  amount: { flexShrink: 0 },
+});

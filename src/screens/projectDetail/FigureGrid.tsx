@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { SPACE } from '../../styles/tokens';
+
+export interface Figure {
+  label: string;
+  value: string;
+  suffix?: string;
+}
+
+/** A longer value, such as `100,000`, does not fit a third of a small phone. */
+const MAX_NARROW_VALUE_LENGTH = 6;
+
+export function FigureGrid({ figures }: { figures: readonly Figure[] }) {
+  const isLargeText = useIsLargeText();
+  const hasLongValue = figures.some(({ value }) => value.length > MAX_NARROW_VALUE_LENGTH);
+  const columnCount = 3 - Number(isLargeText) - Number(hasLongValue);
+  return (
+    <View style={styles.grid}>
+      {figures.map(({ label, value, suffix }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={[`${label}:`, value, suffix].join(' ').trim()}
+          style={[styles.figure, { width: `${Math.floor(100 / columnCount)}%` }]}
+        >
+          <AppText variant="small" color="secondaryText" style={styles.label}>
+            {label}
+          </AppText>
+          <View style={styles.value}>
+            <AppText variant="heading" maxFontSizeMultiplier={1.5}>
+              {value}
+            </AppText>
+            {suffix && (
+              <AppText variant="caption" color="secondaryText">
+                {suffix}
+              </AppText>
+            )}
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md },
+  figure: { paddingEnd: 2 },
+  label: { fontSize: 13 },
+  value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.xs },
+});

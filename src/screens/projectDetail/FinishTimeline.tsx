@@ -1,0 +1,88 @@
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { useToday } from '../../contexts/StoreContext';
+import { useAppTheme } from '../../contexts/ThemeContext';
+import { type CalendarDate, countDaysBetween } from '../../domain/calendar';
+import { formatDate } from '../../domain/format';
+import type { Plan } from '../../domain/plan';
+import type { Project } from '../../domain/schemas';
+import type { ColorName } from '../../styles/palette';
+import { COMPACT_FONT_SCALE, RADIUS, SPACE } from '../../styles/tokens';
+
+interface Milestone {
+  label: string;
+  date: CalendarDate;
+  color: ColorName;
+  /** The colour of the line that leads to this milestone. */
+  lineColor: ColorName;
+}
+
+/** Today, the finish date and the forecast in date order. An early estimate is left out. */
+function listMilestones(project: Project, plan: Plan, today: CalendarDate): Milestone[] {
+  const isOverdue = plan.risk === 'overdue';
+  const milestones: Milestone[] = [
+    { label: 'Today', date: today, color: 'accent', lineColor: 'dangerContainer' },
+    isOverdue
+      ? { label: 'Deadline', date: project.deadline, color: 'danger', lineColor: 'accent' }
+      : { label: 'Finish by', date: plan.effectiveDeadline, color: 'accent', lineColor: 'accent' },
+  ];
+  if (plan.forecastDate !== null && !plan.isForecastEarly) {
+    const isLate = isOverdue || plan.forecastDate > plan.effectiveDeadline;
+    milestones.push({
+      label: 'Forecast',
+      date: plan.forecastDate,
+      color: isLate ? 'warning' : 'success',
+      lineColor: isLate ? 'warningContainer' : 'success',
+    });
+  }
+  return milestones.sort((first, second) => countDaysBetween(second.date, first.date));
+}
+
+export function FinishTimeline({ project, plan }: { project: Project; plan: Plan }) {
+  const { colors } = useAppTheme();
+  const today = useToday();
+  const milestones = listMilestones(project, plan, today);
+  const getAlignment = (index: number) =>
+    index === 0 ? styles.start : index === milestones.length - 1 ? styles.end : styles.middle;
+  return (
+    <View style={styles.timeline}>
+      <View style={styles.row}>
+        {milestones.map(({ label, color, lineColor }, index) => (
+          <Fragment key={label}>
+            {index > 0 && <View style={[styles.line, { backgroundColor: colors[lineColor] }]} />}
+            <View style={[styles.dot, { borderColor: colors[color] }]} />
+          </Fragment>
+        ))}
+      </View>
+      <View style={styles.labels}>
+        {milestones.map(({ label, date }, index) => (
+          <View key={label} accessible style={getAlignment(index)}>
+            <AppText
+              variant="small"
+              color="secondaryText"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
+              {label}
+            </AppText>
+            <AppText variant="small" weight="semibold" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {formatDate(date, 'short', today)}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  timeline: { gap: SPACE.xs, marginTop: SPACE.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  labels: { flexDirection: 'row' },
+  line: { flex: 1, height: 5, marginHorizontal: -1 },
+  dot: { width: 14, height: 14, borderWidth: 3, borderRadius: RADIUS.round },
+  start: { flex: 1, alignItems: 'flex-start' },
+  middle: { flex: 1, alignItems: 'center' },
+  end: { flex: 1, alignItems: 'flex-end' },
+});

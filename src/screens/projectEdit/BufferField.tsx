@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { FieldError } from '../../components/FieldError';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { formatNumber } from '../../domain/format';
+import { MAX_BUFFER_DAYS } from '../../domain/limits';
+import { useProjectField } from './useProjectForm';
+
+const BUTTON_COLORS = { color: 'onAccentContainer', background: 'accentContainer' } as const;
+
+export function BufferField() {
+  const { value, onChange, error } = useProjectField('bufferDays');
+  return (
+    <View>
+      <ListRow title="Buffer days" subtitle="Finish this many workdays early">
+        <View style={styles.stepper}>
+          <IconButton
+            icon="minus"
+            label="Fewer buffer days"
+            {...BUTTON_COLORS}
+            disabled={value === 0}
+            onPress={() => onChange(value - 1)}
+          />
+          <AppText aria-live="polite" variant="subheading" isCentered style={styles.value}>
+            {formatNumber(value)}
+          </AppText>
+          <IconButton
+            icon="plus"
+            label="More buffer days"
+            {...BUTTON_COLORS}
+            disabled={value === MAX_BUFFER_DAYS}
+            onPress={() => onChange(value + 1)}
+          />
+        </View>
+      </ListRow>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  value: { minWidth: 36 },
+});

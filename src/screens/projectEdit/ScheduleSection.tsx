@@ -1,0 +1,46 @@
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Section } from '../../components/Section';
+import { useToday } from '../../contexts/StoreContext';
+import { addDays, addMonths, getEnterableRange, getLaterDate } from '../../domain/calendar';
+import type { ProjectFormValues } from '../../domain/projectForm';
+import { BufferField } from './BufferField';
+import { DateField } from './DateField';
+import { FieldRow } from './FormField';
+import { OffDatesField } from './OffDatesField';
+import { WeeklyOffField } from './WeeklyOffField';
+
+export function ScheduleSection({ projectId }: { projectId: string | null }) {
+  const today = useToday();
+  const startDate = useWatch<ProjectFormValues, 'startDate'>({ name: 'startDate' });
+  const range = getEnterableRange(today);
+  const firstDeadline = getLaterDate(startDate, projectId === null ? addDays(today, 1) : today);
+  const shortcuts = [
+    { label: 'In a week', date: addDays(today, 7) },
+    { label: 'In a month', date: addMonths(today, 1) },
+    { label: 'In 3 months', date: addMonths(today, 3) },
+  ].filter(({ date }) => date >= firstDeadline);
+
+  return (
+    <Section icon="calendar" title="Schedule">
+      <Card>
+        <FieldRow>
+          <DateField name="startDate" label="Start" range={range} />
+          <DateField
+            name="deadline"
+            label="Deadline"
+            range={{ ...range, first: firstDeadline }}
+            shortcuts={shortcuts}
+          />
+        </FieldRow>
+        <WeeklyOffField />
+        <View>
+          <OffDatesField projectId={projectId} />
+          <BufferField />
+        </View>
+      </Card>
+    </Section>
+  );
+}
