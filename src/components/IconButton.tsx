@@ -10,11 +10,20 @@ interface IconButtonProps extends TouchableProps {
   icon: IconName;
   /** The accessibility label. */
   label: string;
+  iconSize?: number;
   color?: ColorName;
   background?: ColorName;
 }
 
-export function IconButton({ icon, label, color, background, style, ...props }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  iconSize = 22,
+  color,
+  background,
+  style,
+  ...props
+}: IconButtonProps) {
   const { colors } = useAppTheme();
   return (
     <Touchable
@@ -27,7 +36,7 @@ export function IconButton({ icon, label, color, background, style, ...props }: 
         style,
       ]}
     >
-      <Icon name={icon} size={22} color={color} />
+      <Icon name={icon} size={iconSize} color={color} />
     </Touchable>
   );
 }

@@ -69,6 +69,23 @@ export function LinkRow({ value, onPress, role, ...rowProps }: LinkRowProps) {
   );
 }
 
+interface ActionRowProps extends Omit<ListRowProps, 'children'>, Pick<TouchableProps, 'onPress'> {
+  actionLabel: string;
+}
+
+/** A row that acts at once. */
+export function ActionRow({ actionLabel, onPress, ...rowProps }: ActionRowProps) {
+  return (
+    <Touchable onPress={onPress}>
+      <ListRow {...rowProps}>
+        <AppText variant="small" weight="semibold" color="accent">
+          {actionLabel}
+        </AppText>
+      </ListRow>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -78,7 +95,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96, paddingVertical: 2 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96, paddingVertical: SPACE.xs },
   largeText: { flexBasis: 170 },
   value: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });

@@ -49,7 +49,7 @@ function ToastBar({ toast }: { toast: Toast }) {
           {message}
         </AppText>
         {detail && (
-          <AppText {...textProps} variant="small">
+          <AppText {...textProps} variant="small" style={styles.detail}>
             {detail}
           </AppText>
         )}
@@ -81,11 +81,12 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.md,
+    gap: 10,
     minHeight: 48,
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.control,
   },
+  detail: { fontSize: 13 },
   text: { flex: 1, paddingVertical: SPACE.sm },
   action: {
     justifyContent: 'center',

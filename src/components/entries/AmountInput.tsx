@@ -32,33 +32,40 @@ export function AmountInput({
   const { width: windowWidth } = useWindowDimensions();
   const characterCount = Math.max(1, value.length);
   const fontSize = Math.min(MAX_FONT_SIZE, (windowWidth * 0.6) / (characterCount * DIGIT_WIDTH));
-  const width = characterCount * DIGIT_WIDTH * fontSize + SPACE.sm;
+  const digitStyle = { fontSize, lineHeight: fontSize * 1.25 };
   const hasTypedSign = /^\s*[+\-−]/.test(value);
   return (
     <View style={styles.row}>
-      <AppText
-        aria-hidden
-        weight="bold"
-        maxFontSizeMultiplier={1}
-        style={{ fontSize, lineHeight: fontSize * 1.25 }}
-      >
+      <AppText aria-hidden weight="bold" maxFontSizeMultiplier={1} style={digitStyle}>
         {hasTypedSign ? '' : SIGNS[mode]}
       </AppText>
-      <TextInput
-        aria-label="Amount"
-        value={value}
-        onChangeText={onChangeText}
-        onSubmitEditing={onSubmit}
-        autoFocus={autoFocus}
-        inputMode="numeric"
-        selectTextOnFocus
-        maxFontSizeMultiplier={1}
-        placeholder="0"
-        placeholderTextColor={colors.switchTrack}
-        cursorColor={colors.accent}
-        hitSlop={{ left: windowWidth / 4, right: windowWidth / 4 }}
-        style={[styles.input, { width, fontSize, color: colors.text }]}
-      />
+      <View style={styles.digits}>
+        {/* An invisible copy of the text gives the input its width, which keeps the unit beside it. */}
+        <AppText
+          aria-hidden
+          weight="bold"
+          maxFontSizeMultiplier={1}
+          style={[digitStyle, styles.invisible]}
+        >
+          {value || '0'}
+        </AppText>
+        <View style={styles.inputFrame}>
+          <TextInput
+            aria-label="Amount"
+            value={value}
+            onChangeText={onChangeText}
+            onSubmitEditing={onSubmit}
+            autoFocus={autoFocus}
+            inputMode="numeric"
+            selectTextOnFocus
+            maxFontSizeMultiplier={1}
+            placeholder="0"
+            placeholderTextColor={colors.switchTrack}
+            cursorColor={colors.accent}
+            style={[styles.input, { fontSize, color: colors.text }]}
+          />
+        </View>
+      </View>
       <AppText
         variant="subheading"
         weight="regular"
@@ -74,12 +81,10 @@ export function AmountInput({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
-  input: {
-    minWidth: MIN_TARGET_SIZE,
-    height: 72,
-    padding: 0,
-    fontFamily: FONT_FAMILIES.bold,
-    textAlign: 'center',
-  },
-  unit: { marginTop: SPACE.xl },
+  digits: { justifyContent: 'center', height: 72, marginHorizontal: 2 },
+  invisible: { opacity: 0 },
+  input: { height: 72, padding: 0, fontFamily: FONT_FAMILIES.bold, textAlign: 'center' },
+  // Wider than the text, for an easy target and so that a new digit is never clipped.
+  inputFrame: { position: 'absolute', start: -MIN_TARGET_SIZE, end: -MIN_TARGET_SIZE },
+  unit: { marginTop: SPACE.xl, marginStart: SPACE.xs, pointerEvents: 'none' },
 });

@@ -15,6 +15,9 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { EntrySheet } from './EntrySheet';
 
+/** A swipe past this distance sends the row off the card and deletes its entry. */
+const DELETE_DISTANCE = 96;
+const SLIDE_SPRING = { mass: 1, stiffness: 900, damping: 50 };
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 interface EntryRowProps {
@@ -61,6 +64,9 @@ export const EntryRow = memo(function EntryRow({ entry, title, subtitle }: Entry
       testID={`entry-${entry.id}`}
       renderLeftActions={isRightToLeft ? renderDeleteAction : undefined}
       renderRightActions={isRightToLeft ? undefined : renderDeleteAction}
+      leftThreshold={DELETE_DISTANCE}
+      rightThreshold={DELETE_DISTANCE}
+      animationOptions={SLIDE_SPRING}
       overshootLeft={false}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => {
@@ -128,7 +134,9 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   stackedText: { alignSelf: 'stretch' },
   deleteAction: {
+    flex: 1,
     flexDirection: 'row',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EntryFrame } from '../../components/entries/EntryFrame';
 import { EntryRow } from '../../components/entries/EntryRow';
+import { RowEntrance, useAddedKey } from '../../components/RowEntrance';
 import { SectionHeading } from '../../components/Section';
 import { useToday } from '../../contexts/StoreContext';
 import type { TrackedProject } from '../../domain/appData';
@@ -17,6 +18,7 @@ export function HistoryList({ projects }: { projects: readonly TrackedProject[] 
   const today = useToday();
   const [entryCount, setEntryCount] = useState(INITIAL_ENTRY_COUNT);
   const entries = listNewestEntries(projects, entryCount);
+  const addedId = useAddedKey(entries.map(({ entry }) => entry.id));
 
   function renderRow({ item: row }: { item: HistoryRow }) {
     if (row.kind === 'day') {
@@ -28,13 +30,15 @@ export function HistoryList({ projects }: { projects: readonly TrackedProject[] 
     }
     const { entry, project } = row;
     return (
-      <EntryFrame isFirst={row.isFirstOfDay} isLast={row.isLastOfDay}>
-        <EntryRow
-          entry={entry}
-          title={project.name}
-          subtitle={entry.note ? `${project.unit} · ${entry.note}` : project.unit}
-        />
-      </EntryFrame>
+      <RowEntrance isAdded={entry.id === addedId}>
+        <EntryFrame isFirst={row.isFirstOfDay} isLast={row.isLastOfDay}>
+          <EntryRow
+            entry={entry}
+            title={project.name}
+            subtitle={entry.note ? `${project.unit} · ${entry.note}` : project.unit}
+          />
+        </EntryFrame>
+      </RowEntrance>
     );
   }
 

@@ -29,6 +29,11 @@ export const FocusCard = memo(function FocusCard({ projectId }: { projectId: str
 
   const { project } = tracked;
   const plan = getPlan(tracked, today);
+  const advice = (
+    <AppText variant="small" color="secondaryText">
+      {describeAdvice(project, plan, today)}
+    </AppText>
+  );
   return (
     <ProjectLinkCard
       projectId={projectId}
@@ -61,10 +66,9 @@ export const FocusCard = memo(function FocusCard({ projectId }: { projectId: str
           </AppText>
         </View>
       </View>
-      <AppText variant="small" color="secondaryText">
-        {describeAdvice(project, plan, today)}
-      </AppText>
+      {!isLargeText && <View style={styles.advice}>{advice}</View>}
       <QuickLogButtons project={project} plan={plan} />
+      {isLargeText && advice}
       <NextStepButton project={project} plan={plan} />
     </ProjectLinkCard>
   );
@@ -122,5 +126,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.xs,
   },
+  // Two lines are reserved, so that the buttons below stay put when the sentence changes.
+  advice: { justifyContent: 'center', minHeight: 38, marginVertical: -SPACE.xs },
   figureValue: { lineHeight: 24 },
 });

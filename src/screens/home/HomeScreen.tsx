@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
+import { RowEntrance, useAddedKey } from '../../components/RowEntrance';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/Section';
 import { useAppTheme } from '../../contexts/ThemeContext';
@@ -21,6 +22,7 @@ export function HomeScreen() {
   const navigation = useNavigation();
   const { colors, scheme } = useAppTheme();
   const { focusId, otherIds } = useProjectOrder();
+  const addedId = useAddedKey(otherIds);
   const isEmpty = focusId === null && otherIds.length === 0;
   const openNewProject = () => navigation.navigate('ProjectEdit', { mode: 'create' });
 
@@ -37,7 +39,12 @@ export function HomeScreen() {
           <FlashList
             data={otherIds}
             keyExtractor={(projectId) => projectId}
-            renderItem={renderProject}
+            extraData={addedId}
+            renderItem={({ item }) => (
+              <RowEntrance isAdded={item === addedId} style={styles.item}>
+                <ProjectCard projectId={item} />
+              </RowEntrance>
+            )}
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.list}
             ListHeaderComponent={
@@ -61,6 +68,7 @@ export function HomeScreen() {
           <IconButton
             icon="plus"
             label="New project"
+            iconSize={30}
             color="onAccent"
             background="accent"
             style={[styles.addButton, { boxShadow: `0 4px 14px ${colors.raisedShadow}` }]}
@@ -69,14 +77,6 @@ export function HomeScreen() {
         </>
       )}
     </Screen>
-  );
-}
-
-function renderProject({ item }: { item: string }) {
-  return (
-    <View style={styles.item}>
-      <ProjectCard projectId={item} />
-    </View>
   );
 }
 

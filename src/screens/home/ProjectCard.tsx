@@ -61,7 +61,7 @@ export const ProjectCard = memo(function ProjectCard({ projectId }: { projectId:
           <AppText variant="caption" color="secondaryText">
             {plan.dayState === 'overdue'
               ? describeProgress(project, plan.done)
-              : `${isWorkingDay(plan) ? 'today · ' : ''}${formatDaysLeft(plan.daysLeft)}`}
+              : `${isWorkingDay(plan) && plan.daysLeft > 0 ? 'Today · ' : ''}${formatDaysLeft(plan.daysLeft)}`}
           </AppText>
         </View>
         <QuickLogButtons project={project} plan={plan} isCompact />

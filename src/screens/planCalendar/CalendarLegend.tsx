@@ -1,19 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '../../components/Badge';
-import { TONE_COLORS } from '../../styles/palette';
+import { AppText } from '../../components/AppText';
+import { IconTile } from '../../components/IconTile';
+import { SPACE } from '../../styles/tokens';
 import { DAY_KINDS } from './dayKinds';
 
 export function CalendarLegend() {
   return (
     <View aria-hidden style={styles.legend}>
       {Object.values(DAY_KINDS).map(({ label, tone, icon }) => (
-        <Badge key={label} label={label} icon={icon} colorPair={TONE_COLORS[tone]} />
+        <View key={label} style={styles.item}>
+          <IconTile name={icon} tone={tone} size={20} />
+          <AppText variant="caption" color="secondaryText">
+            {label}
+          </AppText>
+        </View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 4 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', gap: SPACE.xs },
+  item: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

@@ -10,7 +10,7 @@ import type { CalendarDay } from '../../domain/planCalendar';
 import type { Project } from '../../domain/schemas';
 import { TONE_COLORS } from '../../styles/palette';
 import { RADIUS } from '../../styles/tokens';
-import { getDayKind } from './dayKinds';
+import { getDayKind, isInProject } from './dayKinds';
 
 interface PlanDayCellProps {
   day: CalendarDay;
@@ -40,8 +40,9 @@ export function PlanDayCell({ day, project, today, onPress }: PlanDayCellProps) 
   const color = colorPair?.text ?? 'secondaryText';
   const amount =
     day.logged !== 0 && day.logged >= (day.target ?? -Infinity) ? day.logged : day.target;
-  const isOutsidePlan =
-    day.date > today && (day.date > project.deadline || day.date < project.startDate);
+  const isMissed = day.date < today && isInProject(day, project);
+  const emptyIcon = kind?.icon ?? (isMissed ? 'minus' : null);
+  const isOutsidePlan = day.date > today && !isInProject(day, project);
   return (
     <Touchable
       aria-label={describeCell(day, project.unit, today)}
@@ -62,7 +63,7 @@ export function PlanDayCell({ day, project, today, onPress }: PlanDayCellProps) 
       </View>
       <View style={styles.line}>
         {amount === null ? (
-          kind && <Icon name={kind.icon} size={13} color={color} />
+          emptyIcon && <Icon name={emptyIcon} size={13} color={color} />
         ) : (
           <AppText
             variant={Math.abs(amount) < 1_000 ? 'small' : 'caption'}

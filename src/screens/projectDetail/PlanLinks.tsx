@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ListCard } from '../../components/ListCard';
-import { LinkRow } from '../../components/ListRow';
+import { ActionRow, LinkRow } from '../../components/ListRow';
 import { RiskOutcome } from '../../components/RiskOutcome';
 import { Section } from '../../components/Section';
 import { useActions, useToday } from '../../contexts/StoreContext';
@@ -26,7 +26,8 @@ export function PlanLinks({ tracked }: { tracked: TrackedProject }) {
           onPress={() => navigation.navigate('PlanCalendar', { projectId })}
         />
         {withTodayOff?.ok && (
-          <LinkRow
+          <ActionRow
+            actionLabel="Apply"
             icon="coffee"
             title="Take today off"
             subtitle={
@@ -40,14 +41,16 @@ export function PlanLinks({ tracked }: { tracked: TrackedProject }) {
           />
         )}
         {plan.dayState === 'dayOff' && offDates.includes(today) && (
-          <LinkRow
+          <ActionRow
+            actionLabel="Apply"
             icon="sun"
             title="Work today after all"
             onPress={() => cancelDayOff(projectId, today)}
           />
         )}
         {!isFocus && (
-          <LinkRow
+          <ActionRow
+            actionLabel="Apply"
             icon="target"
             title="Make this my focus"
             subtitle="First on Today, and on the widget"

@@ -32,6 +32,7 @@ export function TodayCard({ project, plan, onShowRecovery }: TodayCardProps) {
   const { setProjectStatus } = useActions();
   const isLargeText = useIsLargeText();
   const isDone = plan.risk === 'done';
+  const advice = describeAdvice(project, plan, today);
   const exceedsCap = plan.risk === 'late' && plan.capExcess > 0;
   return (
     <Card>
@@ -40,13 +41,12 @@ export function TodayCard({ project, plan, onShowRecovery }: TodayCardProps) {
         <View style={[styles.text, !isLargeText && styles.fill]}>
           <RiskBadge risk={plan.risk} />
           <AppText variant="subheading">{describeDay(project, plan, today)}</AppText>
-          {!exceedsCap && (
-            <AppText variant="small" color="secondaryText">
-              {describeAdvice(project, plan, today)}
-            </AppText>
-          )}
+          <AppText variant="small" color="secondaryText">
+            {isDone ? advice : describeForecast(plan, today)}
+          </AppText>
         </View>
       </View>
+      {!isDone && <FinishTimeline project={project} plan={plan} />}
       {exceedsCap && (
         <Touchable accessibilityHint="Shows the ways to catch up" onPress={onShowRecovery}>
           <Notice tone="danger" icon="alert-circle" title={describeCapExcess(plan)} hasChevron>
@@ -54,20 +54,18 @@ export function TodayCard({ project, plan, onShowRecovery }: TodayCardProps) {
           </Notice>
         </Touchable>
       )}
-      {isDone ? (
+      {!isDone && !exceedsCap && (
+        <AppText variant="small" color="secondaryText">
+          {advice}
+        </AppText>
+      )}
+      {isDone && (
         <Button
           label="Mark complete"
           icon="check-circle"
           tone="primary"
           onPress={() => setProjectStatus(project.id, 'completed')}
         />
-      ) : (
-        <>
-          <FinishTimeline project={project} plan={plan} />
-          <AppText variant="small" color="secondaryText">
-            {describeForecast(plan, today)}
-          </AppText>
-        </>
       )}
     </Card>
   );

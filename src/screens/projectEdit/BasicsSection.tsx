@@ -12,8 +12,10 @@ export function BasicsSection() {
   const unit = useProjectField('unit');
   return (
     <Card>
-      <FormTextField name="name" label="Name" placeholder="What are you working on?" />
-      <FieldRow>
+      <FieldRow names={['name']}>
+        <FormTextField name="name" label="Name" placeholder="What are you working on?" />
+      </FieldRow>
+      <FieldRow names={['totalAmount', 'unit', 'done']}>
         <FormTextField name="totalAmount" label="Total" inputMode="numeric" />
         <FormTextField name="unit" label="Unit" autoCapitalize="none" />
         <FormTextField name="done" label="Already done" inputMode="numeric" placeholder="0" />

@@ -14,7 +14,7 @@ export function BufferField() {
   const { value, onChange, error } = useProjectField('bufferDays');
   return (
     <View>
-      <ListRow title="Buffer days" subtitle="Finish this many workdays early">
+      <ListRow title="Buffer days" subtitle="Workdays kept spare">
         <View style={styles.stepper}>
           <IconButton
             icon="minus"

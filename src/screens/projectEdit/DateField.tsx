@@ -23,7 +23,7 @@ export function DateField({ name, label, ...sheetProps }: DateFieldProps) {
   const { value, onChange, error } = useProjectField(name);
   const text = value === '' ? 'Choose' : formatRelativeDate(value, 'medium', today);
   return (
-    <FormField label={label} error={error}>
+    <FormField label={label}>
       <Touchable
         aria-label={`${label}: ${text}`}
         style={[

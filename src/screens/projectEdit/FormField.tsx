@@ -1,27 +1,22 @@
 import { Children, type PropsWithChildren } from 'react';
+import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { FieldError } from '../../components/FieldError';
 import { TextField, type TextFieldProps } from '../../components/TextField';
+import type { ProjectFormValues } from '../../domain/projectForm';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SPACE } from '../../styles/tokens';
 import { useProjectField } from './useProjectForm';
 
-interface FormFieldProps extends PropsWithChildren {
-  label: string;
-  error?: string;
-}
-
-/** A label above a control, and its error below. */
-export function FormField({ label, error, children }: FormFieldProps) {
+export function FormField({ label, children }: PropsWithChildren<{ label: string }>) {
   return (
     <View style={styles.field}>
       <AppText variant="small" weight="semibold">
         {label}
       </AppText>
       {children}
-      <FieldError message={error} />
     </View>
   );
 }
@@ -33,27 +28,37 @@ interface FormTextFieldProps extends Omit<TextFieldProps, 'style'> {
 export function FormTextField({ name, ...props }: FormTextFieldProps) {
   const { value, onChange, error } = useProjectField(name);
   return (
-    <FormField label={props.label} error={error}>
+    <FormField label={props.label}>
       <TextField {...props} value={value} onChangeText={onChange} isInvalid={error !== undefined} />
     </FormField>
   );
 }
 
-/** Fields of equal width side by side, or stacked with large text. */
-export function FieldRow({ children }: PropsWithChildren) {
+interface FieldRowProps extends PropsWithChildren {
+  /** The fields of the row. Their errors run beneath it, where a sentence has the full width. */
+  names: readonly (keyof ProjectFormValues)[];
+}
+
+/** Fields of equal width side by side. They wrap on a narrow phone and stack with large text. */
+export function FieldRow({ names, children }: FieldRowProps) {
   const isLargeText = useIsLargeText();
+  const { errors } = useFormState<ProjectFormValues>({ name: names });
+  const messages = new Set(names.map((name) => errors[name]?.message));
   return (
-    <View style={isLargeText ? styles.stack : styles.row}>
-      {Children.map(children, (child) => (
-        <View style={!isLargeText && styles.column}>{child}</View>
-      ))}
+    <View style={styles.field}>
+      <View style={styles.row}>
+        {Children.map(children, (child) => (
+          <View style={isLargeText ? styles.fullColumn : styles.column}>{child}</View>
+        ))}
+      </View>
+      {[...messages].map((message) => message && <FieldError key={message} message={message} />)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  row: { flexDirection: 'row', gap: SPACE.sm },
-  stack: { gap: SPACE.md },
-  column: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, rowGap: SPACE.md },
+  column: { flexGrow: 1, flexBasis: 90, minWidth: 0 },
+  fullColumn: { width: '100%' },
 });

@@ -2,7 +2,7 @@ import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
-import { FormField, FormTextField } from './FormField';
+import { FieldRow, FormField, FormTextField } from './FormField';
 import { useProjectField } from './useProjectForm';
 
 const PRIORITY_OPTIONS = [
@@ -17,12 +17,14 @@ export function LimitSection() {
   return (
     <Section icon="sliders" title="Limit and priority">
       <Card>
-        <FormTextField
-          name="dailyCap"
-          label="Daily limit"
-          inputMode="numeric"
-          placeholder="The most you can do (optional)"
-        />
+        <FieldRow names={['dailyCap']}>
+          <FormTextField
+            name="dailyCap"
+            label="Daily limit"
+            inputMode="numeric"
+            placeholder="No limit"
+          />
+        </FieldRow>
         <FormField label="Priority">
           <SegmentedControl
             label="Priority"

@@ -26,7 +26,7 @@ export function ScheduleSection({ projectId }: { projectId: string | null }) {
   return (
     <Section icon="calendar" title="Schedule">
       <Card>
-        <FieldRow>
+        <FieldRow names={['startDate', 'deadline']}>
           <DateField name="startDate" label="Start" range={range} />
           <DateField
             name="deadline"
@@ -35,7 +35,9 @@ export function ScheduleSection({ projectId }: { projectId: string | null }) {
             shortcuts={shortcuts}
           />
         </FieldRow>
-        <WeeklyOffField />
+        <FieldRow names={['weeklyOff']}>
+          <WeeklyOffField />
+        </FieldRow>
         <View>
           <OffDatesField projectId={projectId} />
           <BufferField />

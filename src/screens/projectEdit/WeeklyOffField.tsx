@@ -14,9 +14,9 @@ import { useProjectField } from './useProjectForm';
 export function WeeklyOffField() {
   const { colors } = useAppTheme();
   const weekStart = useAppState((state) => state.data.settings.weekStart);
-  const { value, onChange, error } = useProjectField('weeklyOff');
+  const { value, onChange } = useProjectField('weeklyOff');
   return (
-    <FormField label="Days off each week" error={error}>
+    <FormField label="Days off each week">
       <View style={styles.week}>
         {listWeekdays(weekStart).map((weekday) => {
           const isOff = value.includes(weekday);
