@@ -41,6 +41,10 @@ export function createIosChecks(projectDirectory) {
     'iOS: AsyncStorage stays excluded from iCloud backup'() {
       assert.ok(!listPlistKeys(infoPlist).includes('RCTAsyncStorageExcludeFromBackup'));
     },
+    'iOS: the App Group is excluded from iCloud backup at launch'() {
+      assert.match(readIosFile('Countback/AppDelegate.swift'), /isExcludedFromBackup = true/);
+      assert.ok(listPlistKeys(infoPlist).includes('ExpoWidgetsAppGroupIdentifier'));
+    },
     'iOS: the privacy manifest declares no tracking'() {
       assert.match(
         readIosFile('Countback/PrivacyInfo.xcprivacy'),
