@@ -101,7 +101,7 @@ export function createDataActions(core: StoreCore) {
     });
   }
 
-  function deleteAllData(): Promise<void> {
+  function deleteAllData(): Promise<boolean> {
     return core.enqueue(async () => {
       try {
         // The backup goes first: left beside an empty store, it would be offered as lost data.
@@ -111,11 +111,12 @@ export function createDataActions(core: StoreCore) {
         await core.storage.erase();
       } catch {
         core.showToast({ tone: 'error', message: 'Couldn’t delete your data. Please try again.' });
-        return;
+        return false;
       }
       backedUpData = createEmptyData(deviceInfo.weekStart);
       core.state.setState({ launch: { status: 'ready' }, data: backedUpData });
       core.showToast({ tone: 'deleted', message: 'All data deleted' });
+      return true;
     });
   }
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayLayer } from '../../contexts/OverlayContext';
 import { useAppTheme } from '../../contexts/ThemeContext';
@@ -33,11 +33,12 @@ export function Dialog({
   children,
 }: DialogProps) {
   const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
   const { close } = useOverlayLayer();
   return (
     <>
       <Scrim onDismiss={close} />
-      <SafeAreaView style={styles.frame}>
+      <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <View
           onAccessibilityEscape={close}
           style={[styles.dialog, { backgroundColor: colors.surface }]}
@@ -68,7 +69,7 @@ export function Dialog({
             </View>
           </ScrollView>
         </View>
-      </SafeAreaView>
+      </View>
     </>
   );
 }

@@ -37,7 +37,11 @@ export function DataSection() {
           icon="trash-2"
           title="Delete all data"
           isDestructive
-          onPress={() => openOverlay(<DeleteAllDialog />)}
+          onPress={() =>
+            openOverlay(
+              <DeleteAllDialog onDeleted={() => navigation.navigate('Tabs', { screen: 'Home' })} />,
+            )
+          }
         />
       </ListCard>
     </Section>
