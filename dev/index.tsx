@@ -1,25 +1,65 @@
+// The browser preview. URL parameters: `scenario=<name>`, `direction=rtl` and `fontScale=<number>`.
+// A scenario reports through `data-scenario-status` on <html>: `ready`, or `failed: <cause>`.
 import { registerRootComponent } from 'expo';
+import { View } from 'react-native';
 
 import { App } from '../App';
 import type { Services } from '../src/services/types';
 import { createDataStorage } from '../src/storage/dataStorage';
-import { createFakeServices } from '../test/fakes/services';
+import { createFakeServices, type FakeServices } from '../test/fakes/services';
+import { playSteps } from './player/playSteps';
+import { ScenarioList } from './ScenarioList';
 import { SCENARIOS } from './scenarios';
-import { BrowserTimePicker } from './standIns/BrowserTimePicker';
+import { BENCHMARK_SCENARIOS } from './scenarios/benchmark';
+import type { Scenario } from './scenarios/types';
 import { createBrowserServices } from './standIns/browserServices';
+import { BrowserTimePicker } from './standIns/BrowserTimePicker';
+import { applyTextSettings } from './standIns/textSettings';
 
-async function createServices(scenarioName: string | null): Promise<Services> {
-  const fakes = { ...createFakeServices(), TimePicker: BrowserTimePicker };
-  if (scenarioName === null) return createBrowserServices(fakes);
+const SCENARIOS_BY_NAME = new Map(Object.entries({ ...SCENARIOS, ...BENCHMARK_SCENARIOS }));
 
-  const scenario = SCENARIOS[scenarioName];
-  if (!scenario) throw new Error(`Unknown scenario "${scenarioName}".`);
-  const clockOffset = Date.parse(scenario.now) - Date.now();
-  await createDataStorage(fakes.keyValueStore).commit(scenario.createData());
-  scenario.prepare?.(fakes);
-  return { ...fakes, clock: { getNow: () => new Date(Date.now() + clockOffset) } };
+const parameters = new URLSearchParams(location.search);
+const isRightToLeft = parameters.get('direction') === 'rtl';
+const direction = isRightToLeft ? 'rtl' : 'ltr';
+
+function renderApp(services: Services): void {
+  // react-native-web resolves `start` and `end` styles from the nearest View with `dir`.
+  const rootProps = { dir: direction, style: { flex: 1 } };
+  registerRootComponent(() => (
+    <View {...rootProps}>
+      <App services={services} />
+    </View>
+  ));
 }
 
-void createServices(new URLSearchParams(location.search).get('scenario')).then((services) =>
-  registerRootComponent(() => <App services={services} />),
-);
+async function playScenario(scenario: Scenario, fakes: FakeServices): Promise<void> {
+  const clockOffset = Date.parse(scenario.now) - Date.now();
+  const services = { ...fakes, clock: { getNow: () => new Date(Date.now() + clockOffset) } };
+  const data = scenario.createData();
+  await createDataStorage(services.keyValueStore).commit(data);
+  scenario.prepare?.(services, data);
+  renderApp(services);
+  await playSteps(scenario.steps ?? [], services, data);
+}
+
+async function startPreview(scenarioName: string | null): Promise<void> {
+  const fakes = { ...createFakeServices(), TimePicker: BrowserTimePicker };
+  fakes.deviceInfo.isRightToLeft = isRightToLeft;
+  document.dir = direction;
+  applyTextSettings({ fontScale: Number(parameters.get('fontScale')) || 1, isRightToLeft });
+  if (scenarioName === null) return renderApp(createBrowserServices(fakes));
+
+  const scenario = SCENARIOS_BY_NAME.get(scenarioName);
+  if (!scenario) {
+    const names = [...SCENARIOS_BY_NAME.keys()];
+    registerRootComponent(() => <ScenarioList unknownName={scenarioName} names={names} />);
+    throw new Error(`Unknown scenario "${scenarioName}".`);
+  }
+  await playScenario(scenario, fakes);
+  document.documentElement.dataset.scenarioStatus = 'ready';
+}
+
+startPreview(parameters.get('scenario')).catch((error: Error) => {
+  document.documentElement.dataset.scenarioStatus = `failed: ${error.message}`;
+  console.warn(error.message);
+});

@@ -86,3 +86,35 @@ export function createVocabulary() {
     [createEntry(MONDAY, '21:05', 20), createEntry(TUESDAY, '08:10', 20)],
   );
 }
+
+export function createCompletedReport() {
+  return buildTrackedProject(
+    {
+      name: 'Lab report',
+      totalAmount: 24,
+      startDate: '2026-12-07',
+      deadline: '2026-12-18',
+      status: 'completed',
+      completedDate: '2026-12-14',
+    },
+    listDates('2026-12-07', '2026-12-14').map((date) => createEntry(date, '19:30', 3)),
+  );
+}
+
+export function createArchivedCourse() {
+  return buildTrackedProject(
+    {
+      name: 'Statistics course',
+      unit: 'lessons',
+      totalAmount: 40,
+      startDate: '2027-01-02',
+      deadline: '2027-01-21',
+      status: 'archived',
+    },
+    listDates('2027-01-02', '2027-01-08').map((date) => createEntry(date, '07:45', 2)),
+  );
+}
+
+export const ACTIVE_SAMPLES = [createThesis, createProblemSet, createNovel, createVocabulary];
+export const INACTIVE_SAMPLES = [createCompletedReport, createArchivedCourse];
+export const ALL_SAMPLES = [...ACTIVE_SAMPLES, ...INACTIVE_SAMPLES];

@@ -1,0 +1,4 @@
+import { spawnExpo } from './expoCli.mjs';
+
+// Serves dev/dist. Further arguments, such as `--port`, go to the Expo CLI.
+spawnExpo(['serve', 'dev', ...process.argv.slice(2)]).on('exit', (code) => process.exit(code ?? 1));

@@ -1,0 +1,31 @@
+// Writes screenshots/<variant>/<scenario>.png for every scenario.
+import { SCENARIOS } from '../dev/scenarios';
+import {
+  type Device,
+  LARGE_FONT_PHONE,
+  PHONE,
+  RIGHT_TO_LEFT_PHONE,
+  SMALL_PHONE,
+} from './support/devices';
+import { type ColorScheme, openScenario, setColorScheme } from './support/preview';
+import { test } from './support/sharedPage';
+
+const VARIANTS: { name: string; device: Device; colorSchemes: ColorScheme[] }[] = [
+  { name: '390x844', device: PHONE, colorSchemes: ['light', 'dark'] },
+  { name: '320x568', device: SMALL_PHONE, colorSchemes: ['light', 'dark'] },
+  { name: '320x568-font200', device: LARGE_FONT_PHONE, colorSchemes: ['light'] },
+  { name: '390x844-rtl', device: RIGHT_TO_LEFT_PHONE, colorSchemes: ['light'] },
+];
+
+for (const { name: variantName, device, colorSchemes } of VARIANTS) {
+  for (const name of Object.keys(SCENARIOS)) {
+    test(`${variantName} ${name}`, async ({ sharedPage: page }) => {
+      await page.emulateMedia({ colorScheme: 'light' });
+      await openScenario(page, name, device);
+      for (const colorScheme of colorSchemes) {
+        await setColorScheme(page, colorScheme);
+        await page.screenshot({ path: `screenshots/${variantName}-${colorScheme}/${name}.png` });
+      }
+    });
+  }
+}
