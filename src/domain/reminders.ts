@@ -45,15 +45,18 @@ export function planReminders(
  * their nearest six each. In a round that does not fit, earlier dates win.
  */
 export function shareReminderBudget(reminderLists: readonly (readonly Reminder[])[]): number[] {
-  const kept = reminderLists
-    .flatMap((reminders, listIndex) =>
-      reminders.map(({ date }, round) => ({ listIndex, round, time: Date.parse(date) })),
-    )
-    .sort((first, second) => first.round - second.round || first.time - second.time)
-    .slice(0, MAX_PENDING_REMINDERS);
-  return reminderLists.map(
-    (_, index) => kept.filter(({ listIndex }) => listIndex === index).length,
-  );
+  const counts = reminderLists.map(() => 0);
+  let budget = MAX_PENDING_REMINDERS;
+  for (let round = 0; round <= HORIZON_DAYS && budget > 0; round += 1) {
+    const kept = reminderLists
+      .map((reminders, listIndex) => ({ listIndex, date: reminders[round]?.date ?? '' }))
+      .filter(({ date }) => date !== '')
+      .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date))
+      .slice(0, budget);
+    for (const { listIndex } of kept) counts[listIndex] = round + 1;
+    budget -= kept.length;
+  }
+  return counts;
 }
 
 /** What is still to do of the target on `date`, ignoring anything logged for later days. */

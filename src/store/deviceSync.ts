@@ -1,4 +1,4 @@
-import { findFocusProject, findProject } from '../domain/appData';
+import { findFocusProject } from '../domain/appData';
 import type { ScheduledNotification } from '../domain/schemas';
 import { createWidgetSnapshot } from '../domain/widgetSnapshot';
 import { coalesceTask } from '../utils/tasks';
@@ -34,11 +34,17 @@ export function createDeviceSync(core: StoreCore) {
     return core.enqueue(async () => {
       const { data } = core.state.getState();
       // A project can be deleted while its reminders are being scheduled.
-      const notifications = records.filter(({ projectId }) => findProject(data, projectId));
+      const projectIds = new Set(data.projects.map(({ project }) => project.id));
+      const notifications = records.filter(({ projectId }) => projectIds.has(projectId));
       if (haveSameRecords(notifications, data.notifications)) return;
       // After a failed write the records still differ from the stored ones, so the next run retries.
       await core.commitData({ ...data, notifications });
     });
+  }
+
+  /** Waits a tick, so that the toast of the action that started the run does not replace this one. */
+  function reportFailure(message: string): void {
+    setTimeout(() => core.showToast({ tone: 'error', message, detail: 'Your progress is safe.' }));
   }
 
   /** Resolves to whether the reminders were scheduled. */
@@ -54,11 +60,9 @@ export function createDeviceSync(core: StoreCore) {
       await storeRecords(records);
       return true;
     } catch {
-      core.showToast({
-        tone: 'error',
-        message: 'Couldn’t schedule reminders.',
-        detail: 'Your progress is safe.',
-      });
+      // A missing permission has its own message, which says what to do.
+      const permission = await notifier.getPermissionStatus().catch(() => 'granted');
+      if (permission === 'granted') reportFailure('Couldn’t schedule reminders.');
       return false;
     }
   });
@@ -69,11 +73,7 @@ export function createDeviceSync(core: StoreCore) {
         createWidgetSnapshot(core.state.getState().data, core.getMoment()),
       );
     } catch {
-      core.showToast({
-        tone: 'error',
-        message: 'Couldn’t update the widget.',
-        detail: 'Your progress is safe.',
-      });
+      reportFailure('Couldn’t update the widget.');
     }
   });
 

@@ -1,5 +1,10 @@
-import { type AppData, listActiveProjects, type TrackedProject } from '../domain/appData';
-import { addDays } from '../domain/calendar';
+import {
+  type AppData,
+  findProject,
+  listActiveProjects,
+  type TrackedProject,
+} from '../domain/appData';
+import { addDays, type CalendarDate } from '../domain/calendar';
 import { getPlan } from '../domain/projectPlans';
 import {
   isInRiskEpisode,
@@ -9,15 +14,13 @@ import {
 } from '../domain/reminders';
 import type { ScheduledNotification } from '../domain/schemas';
 import type { Notifier } from '../services/types';
-import { toInstant, toLocalDate } from '../utils/localTime';
+import { toInstant, toLocalDate, toLocalTime } from '../utils/localTime';
 import { createReminderMessage } from '../utils/reminderText';
 
 interface ProjectReminders {
   tracked: TrackedProject;
   /** The first date whose reminder time had not passed when `reminders` was planned. */
-  firstDate: string;
-  /** The record of the risk reminder that has fired in the current episode. */
-  firedRiskRecord: ScheduledNotification | undefined;
+  firstDate: CalendarDate;
   reminders: Reminder[];
 }
 
@@ -26,9 +29,34 @@ interface ScheduledProject extends ProjectReminders {
   records: ScheduledNotification[];
 }
 
+interface LocalClock {
+  now: Date;
+  today: CalendarDate;
+  tomorrow: CalendarDate;
+  /** `HH:mm` */
+  time: string;
+}
+
+function readLocalClock(now: Date): LocalClock {
+  const today = toLocalDate(now);
+  return { now, today, tomorrow: addDays(today, 1), time: toLocalTime(now) };
+}
+
 function listRemindedProjects(data: AppData): TrackedProject[] {
   if (!data.settings.notificationsEnabled) return [];
   return listActiveProjects(data).filter(({ project }) => project.reminderEnabled);
+}
+
+/** The risk reminders that have fired in an episode that still lasts, with reminders on or off. */
+function listFiredRiskRecords(data: AppData, now: Date): ScheduledNotification[] {
+  return data.notifications.filter(({ projectId, kind, fireAt }) => {
+    if (kind !== 'risk' || new Date(fireAt) > now) return false;
+    const tracked = findProject(data, projectId);
+    return (
+      tracked?.project.status === 'active' &&
+      isInRiskEpisode(getPlan(tracked, toLocalDate(now)).risk)
+    );
+  });
 }
 
 /** Keeps the device's pending notifications equal to what the data calls for. */
@@ -39,7 +67,7 @@ export function createReminderScheduler(notifier: Notifier) {
   function planProject(
     tracked: TrackedProject,
     previous: ScheduledProject | undefined,
-    data: AppData,
+    firedRiskRecords: readonly ScheduledNotification[],
     now: Date,
   ): ProjectReminders {
     const { id, reminderTime } = tracked.project;
@@ -47,14 +75,9 @@ export function createReminderScheduler(notifier: Notifier) {
     const firstDate = toInstant(today, reminderTime) > now ? today : addDays(today, 1);
     if (previous?.tracked === tracked && previous.firstDate === firstDate) return previous;
 
-    const firedRiskRecord = isInRiskEpisode(getPlan(tracked, today).risk)
-      ? data.notifications.find(
-          ({ projectId, kind, fireAt }) =>
-            projectId === id && kind === 'risk' && new Date(fireAt) <= now,
-        )
-      : undefined;
-    const reminders = planReminders(tracked, today, firstDate, firedRiskRecord !== undefined);
-    return { tracked, firstDate, firedRiskRecord, reminders };
+    const hasRiskReminderFired = firedRiskRecords.some(({ projectId }) => projectId === id);
+    const reminders = planReminders(tracked, today, firstDate, hasRiskReminderFired);
+    return { tracked, firstDate, reminders };
   }
 
   async function scheduleProject(
@@ -88,8 +111,10 @@ export function createReminderScheduler(notifier: Notifier) {
     // If a call below rejects, the next run starts over.
     scheduledProjects = null;
 
+    const firedRiskRecords = listFiredRiskRecords(data, now);
+    const clock = readLocalClock(now);
     const plannedProjects = listRemindedProjects(data).map((tracked) =>
-      planProject(tracked, previousProjects?.get(tracked.project.id), data, now),
+      planProject(tracked, previousProjects?.get(tracked.project.id), firedRiskRecords, now),
     );
     const counts = shareReminderBudget(plannedProjects.map(({ reminders }) => reminders));
     const nextProjects = new Map<string, ScheduledProject>();
@@ -112,9 +137,7 @@ export function createReminderScheduler(notifier: Notifier) {
     }
 
     scheduledProjects = nextProjects;
-    return [...nextProjects.values()].flatMap(({ firedRiskRecord, records }) =>
-      firedRiskRecord ? [firedRiskRecord, ...records] : records,
-    );
+    return [...firedRiskRecords, ...[...nextProjects.values()].flatMap(({ records }) => records)];
   }
 
   return { synchronize };
