@@ -48,14 +48,11 @@ function listRemindedProjects(data: AppData): TrackedProject[] {
 }
 
 /** The risk reminders that have fired in an episode that still lasts, with reminders on or off. */
-function listFiredRiskRecords(data: AppData, now: Date): ScheduledNotification[] {
+function listFiredRiskRecords(data: AppData, { now, today }: LocalClock): ScheduledNotification[] {
   return data.notifications.filter(({ projectId, kind, fireAt }) => {
     if (kind !== 'risk' || new Date(fireAt) > now) return false;
     const tracked = findProject(data, projectId);
-    return (
-      tracked?.project.status === 'active' &&
-      isInRiskEpisode(getPlan(tracked, toLocalDate(now)).risk)
-    );
+    return tracked?.project.status === 'active' && isInRiskEpisode(getPlan(tracked, today).risk);
   });
 }
 
@@ -68,11 +65,10 @@ export function createReminderScheduler(notifier: Notifier) {
     tracked: TrackedProject,
     previous: ScheduledProject | undefined,
     firedRiskRecords: readonly ScheduledNotification[],
-    now: Date,
+    { today, tomorrow, time }: LocalClock,
   ): ProjectReminders {
     const { id, reminderTime } = tracked.project;
-    const today = toLocalDate(now);
-    const firstDate = toInstant(today, reminderTime) > now ? today : addDays(today, 1);
+    const firstDate = reminderTime > time ? today : tomorrow;
     if (previous?.tracked === tracked && previous.firstDate === firstDate) return previous;
 
     const hasRiskReminderFired = firedRiskRecords.some(({ projectId }) => projectId === id);
@@ -111,10 +107,10 @@ export function createReminderScheduler(notifier: Notifier) {
     // If a call below rejects, the next run starts over.
     scheduledProjects = null;
 
-    const firedRiskRecords = listFiredRiskRecords(data, now);
     const clock = readLocalClock(now);
+    const firedRiskRecords = listFiredRiskRecords(data, clock);
     const plannedProjects = listRemindedProjects(data).map((tracked) =>
-      planProject(tracked, previousProjects?.get(tracked.project.id), firedRiskRecords, now),
+      planProject(tracked, previousProjects?.get(tracked.project.id), firedRiskRecords, clock),
     );
     const counts = shareReminderBudget(plannedProjects.map(({ reminders }) => reminders));
     const nextProjects = new Map<string, ScheduledProject>();
