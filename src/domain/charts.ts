@@ -12,7 +12,7 @@ import { type Ledger, sumDailyAmounts, sumLoggedAmounts } from './ledger';
 import type { Plan } from './plan';
 import { getLedger, getPlan } from './projectPlans';
 import type { Project } from './schemas';
-import { countWorkdays, createSchedule, isWorkday, type Schedule } from './workdays';
+import { countWorkdays, getSchedule, isWorkday, type Schedule } from './workdays';
 
 const RECENT_DAY_COUNT = 14;
 const MAX_SEGMENT_COUNT = 58;
@@ -56,7 +56,7 @@ export function getRecentBars(
   { project, entries }: TrackedProject,
   today: CalendarDate,
 ): RecentBar[] {
-  const schedule = createSchedule(project);
+  const schedule = getSchedule(project);
   return listDates(addDays(today, 1 - RECENT_DAY_COUNT), today).map((date) => ({
     date,
     amount: sumLoggedAmounts(entries, date, today),
@@ -123,7 +123,7 @@ export function getProgressChart(tracked: TrackedProject, today: CalendarDate): 
   const { totalAmount } = project;
   const plan = getPlan(tracked, today);
   const ledger = getLedger(entries, today);
-  const schedule = createSchedule(project);
+  const schedule = getSchedule(project);
   const baseline = computeBaseline(project, ledger, today, schedule);
 
   const todayDay = toDayNumber(today);

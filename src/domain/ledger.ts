@@ -1,6 +1,7 @@
 import type { CalendarDate } from './calendar';
 import type { ProgressEntry } from './schemas';
 import { findFirstIndex } from './search';
+import { toSorted } from './sorting';
 
 export type LedgerEntry = Pick<ProgressEntry, 'date' | 'amount' | 'createdAt'>;
 
@@ -24,6 +25,10 @@ export function compareEntries(first: LedgerEntry, second: LedgerEntry): number 
   if (first.date !== second.date) return first.date < second.date ? -1 : 1;
   if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? -1 : 1;
   return 0;
+}
+
+export function sortEntries<T extends LedgerEntry>(entries: readonly T[]): readonly T[] {
+  return toSorted<T>(entries, compareEntries);
 }
 
 export function sumAmounts(entries: readonly LedgerEntry[]): number {
@@ -51,9 +56,9 @@ export function sumLoggedAmounts(
 function clampToToday(sortedEntries: readonly LedgerEntry[], today: CalendarDate) {
   const lastEntry = sortedEntries[sortedEntries.length - 1];
   if (!lastEntry || lastEntry.date <= today) return sortedEntries;
-  return sortedEntries
-    .map((entry) => (entry.date > today ? { ...entry, date: today } : entry))
-    .sort(compareEntries);
+  return sortEntries(
+    sortedEntries.map((entry) => (entry.date > today ? { ...entry, date: today } : entry)),
+  );
 }
 
 /**

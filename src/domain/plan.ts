@@ -6,13 +6,7 @@ import {
   toCalendarDate,
   toDayNumber,
 } from './calendar';
-import {
-  buildLedger,
-  compareEntries,
-  type Ledger,
-  type LedgerEntry,
-  sumDailyAmounts,
-} from './ledger';
+import { buildLedger, type Ledger, type LedgerEntry, sortEntries, sumDailyAmounts } from './ledger';
 import { computePace, countWorkdaysNeeded, PACE_WINDOW_DAYS } from './pace';
 import type { Project } from './schemas';
 import {
@@ -21,6 +15,7 @@ import {
   type DaysOff,
   findWorkdayFrom,
   findWorkdayUntil,
+  getSchedule,
   isWorkday,
   type Schedule,
 } from './workdays';
@@ -103,20 +98,20 @@ export function computePlan(
   entries: readonly LedgerEntry[],
   today: CalendarDate,
 ): Plan {
-  const ledger = buildLedger([...entries].sort(compareEntries), today);
-  return computePlanFromLedger(project, ledger, today);
+  const ledger = buildLedger(sortEntries(entries), today);
+  return computePlanFromLedger(project, ledger, today, createSchedule(project));
 }
 
 /**
  * `computePlan` for callers that reuse one ledger. Its cost does not grow with the entry count.
  *
- * @param schedule The schedule of `project`, for callers that reuse that too.
+ * @param schedule The schedule of `project`, by default the memoized one.
  */
 export function computePlanFromLedger(
   project: PlanInput,
   ledger: Ledger,
   today: CalendarDate,
-  schedule: Schedule = createSchedule(project),
+  schedule: Schedule = getSchedule(project),
 ): Plan {
   const todayDay = toDayNumber(today);
   const startDay = toDayNumber(project.startDate);

@@ -10,7 +10,7 @@ import {
 import { sumLoggedAmounts } from './ledger';
 import { findPlannedFinishDay, type Plan } from './plan';
 import { getPlan } from './projectPlans';
-import { countWorkdays, createSchedule, isWorkday, type Schedule } from './workdays';
+import { countWorkdays, getSchedule, isWorkday, type Schedule } from './workdays';
 
 export interface CalendarDay {
   date: CalendarDate;
@@ -70,7 +70,7 @@ export function listCalendarDays(
 ): CalendarDay[] {
   const { project, entries } = tracked;
   const plan = getPlan(tracked, today);
-  const schedule = createSchedule(project);
+  const schedule = getSchedule(project);
   const plannedFinishDay = findPlannedFinishDay(project, schedule);
   const firstLaterDay = Math.max(toDayNumber(today) + 1, toDayNumber(project.startDate));
 

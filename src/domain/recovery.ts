@@ -8,7 +8,7 @@ import { applyRecoveryChange, type RecoveryChange } from './recoveryChange';
 import { compareOutcomes, compareRisks, hasTimeLeft, isOnTrack, listGoals } from './recoveryGoals';
 import { listCandidateChanges, type SearchContext } from './recoverySearch';
 import type { Project } from './schemas';
-import { createSchedule } from './workdays';
+import { getSchedule } from './workdays';
 
 export { applyRecoveryChange, type RecoveryChange };
 
@@ -25,9 +25,9 @@ export interface RecoveryOption {
 
 function createSearchContext(tracked: TrackedProject, today: CalendarDate): SearchContext {
   const ledger = getLedger(tracked.entries, today);
-  const schedule = createSchedule(tracked.project);
+  const schedule = getSchedule(tracked.project);
   const project = applyRecoveryChange(tracked, { kind: 'acceptTarget' }, today);
-  const plan = computePlanFromLedger(project, ledger, today, schedule);
+  const plan = computePlanFromLedger(project, ledger, today);
   // Not `baselinePace`, which keeps falling once the planned finish has passed.
   const { startAmount, workdayCount } = computeBaseline(tracked.project, ledger, today, schedule);
   const originalPace = computeDailyTarget(project.totalAmount - startAmount, workdayCount);
@@ -35,12 +35,12 @@ function createSearchContext(tracked: TrackedProject, today: CalendarDate): Sear
   return { tracked, today, ledger, schedule, replanned: { project, plan }, goals };
 }
 
-function createOption(context: SearchContext, change: RecoveryChange): RecoveryOption {
-  const { tracked, today, ledger } = context;
+function createOption(
+  { tracked, today, ledger }: SearchContext,
+  change: RecoveryChange,
+): RecoveryOption {
   const project = applyRecoveryChange(tracked, change, today);
-  const hasSameDaysOff = project.offDates === tracked.project.offDates;
-  const schedule = hasSameDaysOff ? context.schedule : createSchedule(project);
-  return { change, project, plan: computePlanFromLedger(project, ledger, today, schedule) };
+  return { change, project, plan: computePlanFromLedger(project, ledger, today) };
 }
 
 /** The changes that do better than re-planning alone: a lower risk or a lower daily amount. */

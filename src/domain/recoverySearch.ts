@@ -19,7 +19,6 @@ export interface SearchContext {
   tracked: TrackedProject;
   today: CalendarDate;
   ledger: Ledger;
-  /** Built once, because indexing 1,000 days off costs far more than computing a plan. */
   schedule: Schedule;
   /** The project and its plan with a new baseline and no other change. */
   replanned: { project: Project; plan: Plan };

@@ -1,5 +1,6 @@
 import { type CalendarDate, type DayNumber, getWeekday, toDayNumber } from './calendar';
 import { findFirstIndex, findFirstInteger } from './search';
+import { toSorted } from './sorting';
 
 export interface DaysOff {
   weeklyOff: readonly number[];
@@ -17,9 +18,22 @@ export function createSchedule({ weeklyOff, offDates }: DaysOff): Schedule {
   const workWeekdays = [0, 1, 2, 3, 4, 5, 6].filter((weekday) => !weeklyOff.includes(weekday));
   const offDays = [...new Set(offDates)]
     .map(toDayNumber)
-    .filter((day) => workWeekdays.includes(getWeekday(day)))
-    .sort((first, second) => first - second);
-  return { workWeekdays, offDays };
+    .filter((day) => workWeekdays.includes(getWeekday(day)));
+  return { workWeekdays, offDays: toSorted(offDays, (first, second) => first - second) };
+}
+
+const scheduleCache = new WeakMap<
+  DaysOff['offDates'],
+  { weeklyOff: DaysOff['weeklyOff']; schedule: Schedule }
+>();
+
+/** `createSchedule`, memoized on the two immutable lists: indexing costs more than a whole plan. */
+export function getSchedule({ weeklyOff, offDates }: DaysOff): Schedule {
+  const cached = scheduleCache.get(offDates);
+  if (cached?.weeklyOff === weeklyOff) return cached.schedule;
+  const schedule = createSchedule({ weeklyOff, offDates });
+  scheduleCache.set(offDates, { weeklyOff, schedule });
+  return schedule;
 }
 
 /** Counts `first` through `last` inclusive; 0 when `last` precedes `first`. */

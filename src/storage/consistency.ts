@@ -1,6 +1,7 @@
 import type { TrackedProject } from '../domain/appData';
 import { formatNumber } from '../domain/format';
 import { compareEntries, sumAmounts } from '../domain/ledger';
+import { isSorted } from '../domain/sorting';
 
 function findProjectInconsistency({ project, entries }: TrackedProject): string | null {
   const { initialDone, totalAmount } = project;
@@ -19,7 +20,7 @@ function findProjectInconsistency({ project, entries }: TrackedProject): string 
   if (entries.some((entry) => entry.projectId !== project.id)) {
     return 'holds an entry of another project';
   }
-  if (entries.some((entry, index) => compareEntries(entries[index - 1] ?? entry, entry) > 0)) {
+  if (!isSorted(entries, compareEntries)) {
     return 'has entries out of order';
   }
   return null;
