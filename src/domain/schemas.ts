@@ -45,9 +45,17 @@ function createIntegerSchema(minimum: number, maximum: number) {
   );
 }
 
-const idSchema = v.pipe(v.string(), v.uuid());
+export function isId(value: unknown): boolean {
+  return typeof value === 'string' && v.UUID_REGEX.test(value);
+}
+
+export function isTimestamp(value: unknown): boolean {
+  return typeof value === 'string' && TIMESTAMP_PATTERN.test(value);
+}
+
+const idSchema = v.custom<string>(isId);
 const timeOfDaySchema = v.pipe(v.string(), v.isoTime());
-export const timestampSchema = v.pipe(v.string(), v.regex(TIMESTAMP_PATTERN, 'Not a valid time.'));
+export const timestampSchema = v.custom<string>(isTimestamp, 'Not a valid time.');
 export const dateSchema = v.pipe(v.string(), v.check(isCalendarDate, 'Choose a date.'));
 
 export const projectSchema = v.object({

@@ -2,11 +2,10 @@ import * as v from 'valibot';
 
 import { type AppData, countEntries, type TrackedProject } from '../domain/appData';
 import { formatCount, formatNumber } from '../domain/format';
-import { compareEntries } from '../domain/ledger';
+import { sortEntries } from '../domain/ledger';
 import { MAX_BACKUP_BYTES, MAX_ENTRY_COUNT, MAX_PROJECT_COUNT } from '../domain/limits';
 import { createFailure, createSuccess, type Failure, type Result } from '../domain/result';
 import {
-  entrySchema,
   type ProgressEntry,
   projectSchema,
   SCHEMA_VERSION,
@@ -16,6 +15,7 @@ import {
 import type { PickedFile } from '../services/types';
 import { describeBackupIssue } from './backupIssues';
 import { findInconsistency } from './consistency';
+import { createEntryListSchema } from './entryListSchema';
 import { hasNewerSchemaVersion, parseJson } from './json';
 
 export interface Backup {
@@ -44,12 +44,14 @@ const backupSchema = v.object({
   entryCount: v.number(),
   settings: settingsSchema,
   projects: v.array(projectSchema),
-  entries: v.array(entrySchema),
+  entries: v.lazy(createEntryListSchema),
 });
 
 type BackupDocument = v.InferOutput<typeof backupSchema>;
 
-const listsSchema = v.object({ projects: v.array(v.unknown()), entries: v.array(v.unknown()) });
+// Unlike `v.array`, it does not visit the items.
+const listSchema = v.custom<unknown[]>(Array.isArray);
+const listsSchema = v.object({ projects: listSchema, entries: listSchema });
 
 /** Not indented, which keeps the largest possible backup under `MAX_BACKUP_BYTES`. */
 export function serializeBackup(data: AppData, exportedAt: string): string {
@@ -106,7 +108,7 @@ function groupEntries({ projects, entries }: BackupDocument): Result<TrackedProj
   return createSuccess(
     projects.map((project) => ({
       project,
-      entries: (entriesByProjectId.get(project.id) ?? []).sort(compareEntries),
+      entries: sortEntries(entriesByProjectId.get(project.id) ?? []),
     })),
   );
 }

@@ -2,19 +2,19 @@ import * as v from 'valibot';
 
 import { countEntries } from '../domain/appData';
 import {
-  entrySchema,
+  type ProgressEntry,
   projectSchema,
   scheduledNotificationSchema,
   settingsSchema,
 } from '../domain/schemas';
 import type { KeyValueStore } from '../services/types';
 import { findInconsistency } from './consistency';
+import { createEntryListSchema } from './entryListSchema';
 import { createProjectLayout, type Layout, type ProjectLayout } from './layout';
 import { listRecordIds, type ManifestContents } from './manifest';
 import { estimateByteCount, type Page } from './pages';
 import { parseRecord, type RecordId, toRecordKey } from './records';
 
-const pageSchema = v.pipe(v.array(entrySchema), v.nonEmpty());
 const notificationsSchema = v.array(scheduledNotificationSchema);
 
 type RecordTexts = ReadonlyMap<RecordId, string | null | undefined>;
@@ -22,6 +22,7 @@ type RecordTexts = ReadonlyMap<RecordId, string | null | undefined>;
 function parseProjectLayout(
   [recordId, ...pageIds]: ManifestContents['projects'][number],
   texts: RecordTexts,
+  pageSchema: v.GenericSchema<ProgressEntry[]>,
 ): ProjectLayout | null {
   const project = parseRecord(recordId, texts.get(recordId), projectSchema);
   if (!project) return null;
@@ -43,7 +44,8 @@ function parseLayout(contents: ManifestContents, texts: RecordTexts): Layout | n
     texts.get(notificationsId),
     notificationsSchema,
   );
-  const projects = contents.projects.map((ids) => parseProjectLayout(ids, texts));
+  const pageSchema = v.pipe(createEntryListSchema(), v.nonEmpty());
+  const projects = contents.projects.map((ids) => parseProjectLayout(ids, texts, pageSchema));
   if (!settings || !notifications || !projects.every((project) => project !== null)) return null;
 
   const data = { settings, projects: projects.map(({ tracked }) => tracked), notifications };
