@@ -1,6 +1,6 @@
 import { unparse } from 'papaparse';
 
-import type { AppData } from '../domain/appData';
+import type { AppData, TrackedProject } from '../domain/appData';
 import { compareEntries } from '../domain/ledger';
 
 const HEADER = ['Date', 'Project', 'Amount', 'Unit', 'Note', 'Logged at (UTC)'];
@@ -16,19 +16,26 @@ function formatTimestamp(timestamp: string): string {
   return `${timestamp.slice(0, 10)} ${timestamp.slice(11, 19)}`;
 }
 
+/** Quotes and escapes the user's text. No other field ever needs it, and `unparse` is slow on Hermes. */
+function formatText(text: string): string {
+  return unparse([[text]], { escapeFormulae: FORMULA_PATTERN });
+}
+
+function listRows({ project, entries }: TrackedProject) {
+  const name = formatText(project.name);
+  const unit = formatText(project.unit);
+  return entries.map(({ date, amount, note, createdAt }) => {
+    const noteText = note === null ? '' : formatText(note);
+    const line = [date, name, amount, unit, noteText, formatTimestamp(createdAt)].join(',');
+    return { date, amount, createdAt, line };
+  });
+}
+
 /** One row for each entry of every project, oldest first. */
 export function serializeEntriesCsv(data: AppData): string {
-  const rows = data.projects
-    .flatMap(({ project, entries }) => entries.map((entry) => ({ project, entry })))
-    .sort((first, second) => compareEntries(first.entry, second.entry))
-    .map(({ project, entry }) => [
-      entry.date,
-      project.name,
-      entry.amount,
-      project.unit,
-      entry.note,
-      formatTimestamp(entry.createdAt),
-    ]);
-  const csv = unparse({ fields: HEADER, data: rows }, { escapeFormulae: FORMULA_PATTERN });
-  return BYTE_ORDER_MARK + csv;
+  const lines = data.projects
+    .flatMap(listRows)
+    .sort(compareEntries)
+    .map(({ line }) => line);
+  return BYTE_ORDER_MARK + [HEADER.join(',')].concat(lines).join('\r\n');
 }
