@@ -1,7 +1,9 @@
 // The browser preview. URL parameters: `scenario=<name>`, `direction=rtl` and `fontScale=<number>`.
 // A scenario reports through `data-scenario-status` on <html>: `ready`, or `failed: <cause>`.
+import './standIns/layoutDirection';
+
 import { registerRootComponent } from 'expo';
-import { View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 
 import { App } from '../App';
 import type { Services } from '../src/services/types';
@@ -18,13 +20,9 @@ import { applyTextSettings } from './standIns/textSettings';
 
 const SCENARIOS_BY_NAME = new Map(Object.entries({ ...SCENARIOS, ...BENCHMARK_SCENARIOS }));
 
-const parameters = new URLSearchParams(location.search);
-const isRightToLeft = parameters.get('direction') === 'rtl';
-const direction = isRightToLeft ? 'rtl' : 'ltr';
-
 function renderApp(services: Services): void {
   // react-native-web resolves `start` and `end` styles from the nearest View with `dir`.
-  const rootProps = { dir: direction, style: { flex: 1 } };
+  const rootProps = { dir: document.dir, style: { flex: 1 } };
   registerRootComponent(() => (
     <View {...rootProps}>
       <App services={services} />
@@ -42,10 +40,11 @@ async function playScenario(scenario: Scenario, fakes: FakeServices): Promise<vo
   await playSteps(scenario.steps ?? [], services, data);
 }
 
-async function startPreview(scenarioName: string | null): Promise<void> {
+async function startPreview(parameters: URLSearchParams): Promise<void> {
+  const scenarioName = parameters.get('scenario');
+  const isRightToLeft = I18nManager.isRTL;
   const fakes = { ...createFakeServices(), TimePicker: BrowserTimePicker };
   fakes.deviceInfo.isRightToLeft = isRightToLeft;
-  document.dir = direction;
   applyTextSettings({ fontScale: Number(parameters.get('fontScale')) || 1, isRightToLeft });
   if (scenarioName === null) return renderApp(createBrowserServices(fakes));
 
@@ -59,7 +58,7 @@ async function startPreview(scenarioName: string | null): Promise<void> {
   document.documentElement.dataset.scenarioStatus = 'ready';
 }
 
-startPreview(parameters.get('scenario')).catch((error: Error) => {
+startPreview(new URLSearchParams(location.search)).catch((error: Error) => {
   document.documentElement.dataset.scenarioStatus = `failed: ${error.message}`;
   console.warn(error.message);
 });

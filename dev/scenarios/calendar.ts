@@ -19,8 +19,12 @@ export const CALENDAR_SCENARIOS: Record<string, Scenario> = {
     expectText('1,667'),
   ),
   'calendar-empty': createCalendarScenario(
-    states.createOverdueProject,
+    states.createFinishedProject,
     expectText('No targets ahead'),
+  ),
+  'calendar-overdue': createCalendarScenario(
+    states.createOverdueProject,
+    expectText('January 2027'),
   ),
   'calendar-not-started': createCalendarScenario(
     states.createFutureProject,

@@ -17,3 +17,7 @@ export const SMALL_PHONE: Device = {
 
 export const LARGE_FONT_PHONE: Device = { ...SMALL_PHONE, parameters: { fontScale: '2' } };
 export const RIGHT_TO_LEFT_PHONE: Device = { ...PHONE, parameters: { direction: 'rtl' } };
+export const SMALL_RIGHT_TO_LEFT_PHONE: Device = {
+  ...SMALL_PHONE,
+  parameters: { direction: 'rtl' },
+};
