@@ -12,13 +12,23 @@ import type { Project } from '../src/domain/schemas';
 import { createSchedule, type DaysOff, findWorkdayFrom } from '../src/domain/workdays';
 import { buildProject, buildTrackedProject, type EntryOverrides, MONDAY } from './factories';
 
+const SEED = 20270111;
+
 /** Checks `predicate` on the same generated values in every run. */
 export function assertProperty<T>(
   arbitrary: fc.Arbitrary<T>,
   predicate: (value: T) => void,
   runCount = 500,
 ): void {
-  fc.assert(fc.property(arbitrary, predicate), { seed: 20270111, numRuns: runCount });
+  fc.assert(fc.property(arbitrary, predicate), { seed: SEED, numRuns: runCount });
+}
+
+export function assertAsyncProperty<T>(
+  arbitrary: fc.Arbitrary<T>,
+  predicate: (value: T) => Promise<void>,
+  runCount = 40,
+): Promise<void> {
+  return fc.assert(fc.asyncProperty(arbitrary, predicate), { seed: SEED, numRuns: runCount });
 }
 
 /** A date from `minOffset` through `maxOffset` days after `MONDAY`. */

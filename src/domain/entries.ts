@@ -105,6 +105,9 @@ export function editEntry(
 ): Result<TrackedProject> {
   const entry = { ...previous, ...draft };
   const others = omitEntry(tracked, previous.id);
+  if (others.entries.length === tracked.entries.length) {
+    return createFailure('That entry no longer exists.');
+  }
   const hasSameDate = entry.date === previous.date;
   const hasSameEffect = hasSameDate && entry.amount === previous.amount;
   return (

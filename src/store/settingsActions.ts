@@ -41,7 +41,10 @@ export function createSettingsActions(core: StoreCore, deviceSync: DeviceSync) {
 
   /** Turns reminders off when the permission was revoked in the system's settings. */
   async function verifyReminderPermission(): Promise<void> {
-    if (!areRemindersOn() || (await notifier.getPermissionStatus()) === 'granted') return;
+    if (!areRemindersOn()) return;
+    // A status that cannot be read is no sign of a revocation.
+    const status = await notifier.getPermissionStatus().catch(() => 'granted');
+    if (status === 'granted') return;
     showPermissionToast();
     await updateSettings({ notificationsEnabled: false });
   }
