@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type Tone, TONE_COLORS } from '../styles/palette';
-import { SPACE } from '../styles/tokens';
+import { COMPACT_FONT_SCALE, SPACE } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { ProgressRing } from './ProgressRing';
@@ -16,13 +16,25 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** Fills a screen that has nothing else to show. `children` are the ways forward. */
 export function EmptyState({ icon, title, message, tone = 'accent', children }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
+  // The picture gives way, so that the buttons stay in view on a small phone.
+  const ringSize = Math.min(136, Math.round(height / fontScale / 6));
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <ProgressRing size={136} fraction={0.7} tone={tone}>
-        <Icon name={icon} size={52} color={tone === 'accent' ? 'accent' : TONE_COLORS[tone].text} />
+      <ProgressRing size={ringSize} fraction={0.7} tone={tone}>
+        <Icon
+          name={icon}
+          size={ringSize * 0.38}
+          color={tone === 'accent' ? 'accent' : TONE_COLORS[tone].text}
+        />
       </ProgressRing>
       <View style={styles.text}>
-        <AppText role="heading" variant="heading" isCentered>
+        <AppText
+          role="heading"
+          variant="heading"
+          isCentered
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {title}
         </AppText>
         <AppText color="secondaryText" isCentered>

@@ -10,6 +10,8 @@ interface ProjectLinkCardProps extends PropsWithChildren {
   /** What a screen reader says for `heading`. */
   label: string;
   heading: ReactNode;
+  /** Shown above `heading`. */
+  overline?: ReactNode;
   gap: number;
 }
 
@@ -21,6 +23,7 @@ export function ProjectLinkCard({
   projectId,
   label,
   heading,
+  overline,
   gap,
   children,
 }: ProjectLinkCardProps) {
@@ -29,6 +32,7 @@ export function ProjectLinkCard({
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={openDetail} style={getPressedStyle}>
       <Card style={[styles.card, { gap }]}>
+        {overline}
         <Pressable
           role="button"
           aria-label={label}

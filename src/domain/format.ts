@@ -13,6 +13,7 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 const A_SUNDAY = '2023-01-01';
 const dateFormatters = new Map<string, Intl.DateTimeFormat>();
 let numberFormatter: Intl.NumberFormat | undefined;
@@ -43,7 +44,8 @@ export function formatSignedNumber(value: number): string {
 
 /** `8 pages`. The unit is the user's own text and is never inflected. */
 export function formatAmount(value: number, unit: string): string {
-  return `${formatNumber(value)} ${unit}`;
+  // Isolated, a right-to-left unit cannot reverse the sentence around it.
+  return `${formatNumber(value)} ${RIGHT_TO_LEFT_LETTER.test(unit) ? `\u2068${unit}\u2069` : unit}`;
 }
 
 /** `1 day`, `3 days`, for the app's own nouns. */

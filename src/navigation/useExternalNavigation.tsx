@@ -2,11 +2,12 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { EntrySheet } from '../components/entries/EntrySheet';
-import { useOpenOverlay } from '../contexts/OverlayContext';
+import { useOverlayControls } from '../contexts/OverlayContext';
 import { useAppStore } from '../contexts/StoreContext';
 import { findProject } from '../domain/appData';
 import { getEarlierDate } from '../domain/calendar';
 import { computeAmountLeftOn } from '../domain/reminders';
+import type { ReminderResponse } from '../services/types';
 import { MISSING_PROJECT_MESSAGE } from '../store/storeCore';
 import { parseProjectUrl } from '../utils/deepLinks';
 import { toLocalDate } from '../utils/localTime';
@@ -19,7 +20,7 @@ import type { StackRoutes } from './types';
  */
 export function useExternalNavigation(navigation: NavigationContainerRef<StackRoutes>): () => void {
   const { services, state, actions } = useAppStore();
-  const openOverlay = useOpenOverlay();
+  const { openOverlay, dismissAllOverlays } = useOverlayControls();
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
@@ -34,22 +35,26 @@ export function useExternalNavigation(navigation: NavigationContainerRef<StackRo
       return tracked;
     }
 
+    function followResponse({ projectId, action, date: reminderDate }: ReminderResponse) {
+      const tracked = openProject(projectId);
+      if (action !== 'log' || tracked?.project.status !== 'active') return;
+      const date = getEarlierDate(reminderDate, toLocalDate(services.clock.getNow()));
+      const initialDraft = { date, amount: computeAmountLeftOn(tracked, date) };
+      openOverlay(<EntrySheet projectId={projectId} initialDraft={initialDraft} />);
+    }
+
     const removeUrlListener = services.links.addUrlListener((url) => {
       const projectId = parseProjectUrl(url);
-      if (projectId !== null) openProject(projectId);
+      if (projectId !== null) dismissAllOverlays(() => openProject(projectId));
     });
-    const removeResponseListener = services.notifier.addResponseListener((response) => {
-      const tracked = openProject(response.projectId);
-      if (response.action !== 'log' || tracked?.project.status !== 'active') return;
-      const date = getEarlierDate(response.date, toLocalDate(services.clock.getNow()));
-      const initialDraft = { date, amount: computeAmountLeftOn(tracked, date) };
-      openOverlay(<EntrySheet projectId={response.projectId} initialDraft={initialDraft} />);
-    });
+    const removeResponseListener = services.notifier.addResponseListener((response) =>
+      dismissAllOverlays(() => followResponse(response)),
+    );
     return () => {
       removeUrlListener();
       removeResponseListener();
     };
-  }, [isReady, navigation, services, state, actions, openOverlay]);
+  }, [isReady, navigation, services, state, actions, openOverlay, dismissAllOverlays]);
 
   return () => setIsReady(true);
 }

@@ -79,8 +79,9 @@ export function describeRisk(project: Project, plan: Plan, today: CalendarDate):
       : `No workdays are left for the last ${remaining}. Try a later deadline.`;
   }
   if (plan.capExcess > 0) return `${describeCapExcess(plan)} ${describeCapRemedy(project)}`;
-  if (plan.dayState === 'inBuffer')
-    return 'You are into your buffer, so the target is all that is left.';
+  if (plan.dayState === 'inBuffer') return 'Into your buffer: today’s target is all that is left.';
+  if (plan.workdaysLeft === 1 && plan.remainingToday > 0)
+    return 'Last workday: today’s target is all that is left.';
   if (plan.catchUpExtra > 0) {
     return `Do ${formatNumber(plan.catchUpExtra)} extra a day to get back on plan.`;
   }

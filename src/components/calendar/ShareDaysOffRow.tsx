@@ -3,7 +3,6 @@ import type { CalendarDate } from '../../domain/calendar';
 import { formatCount } from '../../domain/format';
 import { shareDaysOffWithOthers } from '../../domain/projects';
 import { describeRefusedProjects } from '../../utils/daysOffText';
-import { Notice } from '../Notice';
 import { SwitchRow } from '../SwitchRow';
 
 interface ShareDaysOffRowProps {
@@ -24,24 +23,17 @@ export function ShareDaysOffRow({ projectId, dates, value, onChange }: ShareDays
   if (!hasOthers) return null;
 
   const { changed, refused } = shareDaysOffWithOthers(data, projectId, dates, today);
-  const refusal = describeRefusedProjects(refused);
+  const effects = [
+    changed.length > 0 && `Changes ${formatCount(changed.length, 'other project')}.`,
+    describeRefusedProjects(refused),
+  ].filter(Boolean);
+  const hint = dates.length > 0 ? 'No other project is affected.' : 'Enter a holiday once.';
   return (
-    <>
-      <SwitchRow
-        title="Add to all active projects"
-        subtitle={
-          dates.length > 0
-            ? `Changes ${formatCount(changed.length, 'other project')}`
-            : 'Enter a holiday once'
-        }
-        value={value}
-        onChange={onChange}
-      />
-      {value && refusal && (
-        <Notice tone="warning" icon="alert-triangle">
-          {refusal}
-        </Notice>
-      )}
-    </>
+    <SwitchRow
+      title="Add to all active projects"
+      subtitle={effects.length > 0 ? effects.join(' ') : hint}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

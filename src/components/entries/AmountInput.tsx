@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   input: { height: 72, padding: 0, fontFamily: FONT_FAMILIES.bold, textAlign: 'center' },
   // Wider than the text, for an easy target and so that a new digit is never clipped.
   inputFrame: { position: 'absolute', start: -MIN_TARGET_SIZE, end: -MIN_TARGET_SIZE },
-  unit: { marginTop: SPACE.xl, marginStart: SPACE.xs, pointerEvents: 'none' },
+  unit: { alignSelf: 'flex-end', marginBottom: 10, marginStart: SPACE.xs, pointerEvents: 'none' },
 });

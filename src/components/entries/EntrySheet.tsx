@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useOpenOverlay, useOverlayLayer } from '../../contexts/OverlayContext';
+import { useOverlayLayer } from '../../contexts/OverlayContext';
 import { useActions, useToday } from '../../contexts/StoreContext';
 import type { EntryDraft } from '../../domain/entries';
 import { formatNumber, formatSignedNumber } from '../../domain/format';
@@ -14,7 +14,6 @@ import { describeOutcome, describeProgress } from '../../utils/planText';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { FieldError } from '../FieldError';
-import { DiscardDialog } from '../overlays/DiscardDialog';
 import { Sheet } from '../overlays/Sheet';
 import { SegmentedControl } from '../SegmentedControl';
 import { TextField } from '../TextField';
@@ -47,7 +46,7 @@ export function EntrySheet({ projectId, entry, initialDraft = {} }: EntrySheetPr
   const today = useToday();
   const { deleteEntry } = useActions();
   const { close } = useOverlayLayer();
-  const openOverlay = useOpenOverlay();
+
   const offerCompletion = useCompletionOffer(project);
   const { values, setValue, submit, preview, failure, hasTypedText } = useEntryForm({
     tracked,
@@ -77,7 +76,7 @@ export function EntrySheet({ projectId, entry, initialDraft = {} }: EntrySheetPr
     <Sheet
       title={entry ? 'Edit entry' : 'Log progress'}
       subtitle={`${project.name} · ${progress}`}
-      onDismiss={() => (hasTypedText ? openOverlay(<DiscardDialog onDiscard={close} />) : close())}
+      hasUnsavedChanges={hasTypedText}
       footer={
         <View style={styles.footer}>
           {entry && (

@@ -30,7 +30,7 @@ export function QuickLogButtons({ project, plan, isCompact = false }: QuickLogBu
   const size = isCompact ? 'small' : 'medium';
   const isMet = plan.remainingToday === 0;
   // Wide enough for the check icon and the whole target, in points at the default font size.
-  const restWidth = Math.max(76, 40 + 10 * formatSignedNumber(plan.todayTarget).length);
+  const restWidth = Math.max(68, 36 + 10 * formatSignedNumber(plan.todayTarget).length);
 
   return (
     <View style={styles.row}>
@@ -48,7 +48,7 @@ export function QuickLogButtons({ project, plan, isCompact = false }: QuickLogBu
         label="Custom"
         aria-label={`Custom amount, ${name}`}
         size={size}
-        style={[styles.button, styles.custom]}
+        style={[styles.button, isCompact && styles.compactButton]}
         onPress={() => openOverlay(<EntrySheet projectId={id} />)}
       />
       {!isCompact && plan.todayTarget > 0 && (
@@ -72,7 +72,7 @@ export function QuickLogButtons({ project, plan, isCompact = false }: QuickLogBu
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  button: { flexGrow: 2, paddingHorizontal: SPACE.xs },
-  custom: { flexGrow: 1, paddingHorizontal: SPACE.sm },
-  rest: { flexGrow: 0.5 },
+  button: { flexGrow: 3, paddingHorizontal: SPACE.xs },
+  compactButton: { paddingHorizontal: SPACE.sm },
+  rest: { flexGrow: 1 },
 });

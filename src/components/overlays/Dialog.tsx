@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayLayer } from '../../contexts/OverlayContext';
 import { useAppTheme } from '../../contexts/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Tone } from '../../styles/palette';
 import { RADIUS, SPACE } from '../../styles/tokens';
 import { AppText } from '../AppText';
@@ -34,19 +35,22 @@ export function Dialog({
 }: DialogProps) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const { close } = useOverlayLayer();
   return (
     <>
-      <Scrim onDismiss={close} />
+      <Scrim />
       <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <View
           onAccessibilityEscape={close}
-          style={[styles.dialog, { backgroundColor: colors.surface }]}
+          style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.border }]}
         >
           <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-            <Animated.View entering={ZoomIn.duration(250)} style={styles.icon}>
-              <IconTile name={icon} tone={tone} size={56} />
-            </Animated.View>
+            {!isLargeText && (
+              <Animated.View entering={ZoomIn.duration(250)} style={styles.icon}>
+                <IconTile name={icon} tone={tone} size={56} />
+              </Animated.View>
+            )}
             <AppText role="heading" variant="heading" isCentered maxFontSizeMultiplier={1.5}>
               {title}
             </AppText>
@@ -81,6 +85,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 400,
+    borderWidth: 1,
+    overflow: 'hidden',
     borderRadius: RADIUS.sheet,
   },
   content: { gap: SPACE.md, padding: SPACE.xl },

@@ -1,34 +1,18 @@
-import {
-  type PropsWithChildren,
-  type ReactElement,
-  useCallback,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
-import { Keyboard, Modal, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, useCallback, useMemo, useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   IsOverlayOpenContext,
-  OpenOverlayContext,
+  OverlayControlsContext,
   OverlayLayerContext,
 } from '../../contexts/OverlayContext';
 import { SPACE } from '../../styles/tokens';
 import { ToastHost } from '../ToastHost';
-
-interface Overlay {
-  id: number;
-  element: ReactElement;
-}
-
-interface OverlayStack {
-  /** Bottom first. The last one stays here, and on screen, while the modal fades out. */
-  overlays: Overlay[];
-  isOpen: boolean;
-}
+import { DiscardDialog } from './DiscardDialog';
+import { useOverlayStack } from './useOverlayStack';
 
 /**
  * Shows every sheet and dialog in one modal. iOS cannot present a modal while another is closing,
@@ -37,83 +21,68 @@ interface OverlayStack {
 export function OverlayHost({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const [{ overlays, isOpen }, setStack] = useState<OverlayStack>({ overlays: [], isOpen: false });
-  const overlayCount = useRef(0);
-  const topBackHandler = useRef<() => void>(null);
+  const { overlays, isOpen, openOverlay, closeOverlay, closeAllOverlays } = useOverlayStack();
+  const [unsavedIds] = useState(() => new Set<number>());
+  const topId = overlays[overlays.length - 1]?.id;
 
-  const openOverlay = useCallback((element: ReactElement) => {
-    Keyboard.dismiss();
-    overlayCount.current += 1;
-    const overlay = { id: overlayCount.current, element };
-    setStack((stack) => {
-      const others = stack.overlays.filter(
-        (other) => stack.isOpen && other.element.type !== element.type,
-      );
-      return { overlays: [...others, overlay], isOpen: true };
-    });
-  }, []);
+  const dismissOverlay = useCallback(
+    (id: number) => {
+      if (unsavedIds.has(id)) openOverlay(<DiscardDialog onDiscard={() => closeOverlay(id)} />);
+      else closeOverlay(id);
+    },
+    [unsavedIds, openOverlay, closeOverlay],
+  );
 
-  const closeOverlay = useCallback((id: number) => {
-    setStack((stack) => {
-      const others = stack.overlays.filter((overlay) => overlay.id !== id);
-      return others.length > 0 ? { ...stack, overlays: others } : { ...stack, isOpen: false };
-    });
-  }, []);
-
-  const setTopBackHandler = useCallback((handler: () => void) => {
-    topBackHandler.current = handler;
-  }, []);
+  const controls = useMemo(
+    () => ({
+      openOverlay,
+      dismissAllOverlays(onDismissed: () => void) {
+        const closeAll = () => {
+          closeAllOverlays();
+          onDismissed();
+        };
+        if (unsavedIds.size > 0) openOverlay(<DiscardDialog onDiscard={closeAll} />);
+        else closeAll();
+      },
+    }),
+    [unsavedIds, openOverlay, closeAllOverlays],
+  );
 
   return (
-    <OpenOverlayContext value={openOverlay}>
+    <OverlayControlsContext value={controls}>
       <IsOverlayOpenContext value={isOpen}>{children}</IsOverlayOpenContext>
       <Modal
+        aria-label="Countback"
         visible={isOpen}
         transparent
         statusBarTranslucent
         navigationBarTranslucent
         animationType={isMotionReduced ? 'none' : 'fade'}
-        onRequestClose={() => topBackHandler.current?.()}
+        onRequestClose={() => topId !== undefined && dismissOverlay(topId)}
       >
         <GestureHandlerRootView style={[styles.fill, !isOpen && styles.closing]}>
-          {overlays.map(({ id, element }, index) => (
-            <Layer
+          {overlays.map(({ id, element }) => (
+            <OverlayLayerContext
               key={id}
-              id={id}
-              isTop={index === overlays.length - 1}
-              onClose={closeOverlay}
-              onBackHandler={setTopBackHandler}
+              value={{
+                close: () => closeOverlay(id),
+                dismiss: () => dismissOverlay(id),
+                markUnsaved() {
+                  if (isOpen) unsavedIds.add(id);
+                  return () => unsavedIds.delete(id);
+                },
+              }}
             >
-              {element}
-            </Layer>
+              {/* A covered overlay stays mounted, so it keeps what the user typed. */}
+              <View style={[StyleSheet.absoluteFill, id !== topId && styles.covered]}>
+                {element}
+              </View>
+            </OverlayLayerContext>
           ))}
           {isOpen && <ToastHost position={{ top: insets.top + SPACE.sm }} />}
         </GestureHandlerRootView>
       </Modal>
-    </OpenOverlayContext>
-  );
-}
-
-interface LayerProps extends PropsWithChildren {
-  id: number;
-  isTop: boolean;
-  onClose(id: number): void;
-  onBackHandler(handler: () => void): void;
-}
-
-/** A covered layer is hidden but stays mounted, so it keeps what the user typed. */
-function Layer({ id, isTop, onClose, onBackHandler, children }: LayerProps) {
-  const layer = useMemo(
-    () => ({
-      close: () => onClose(id),
-      setBackHandler: (handler: () => void) => isTop && onBackHandler(handler),
-    }),
-    [id, isTop, onClose, onBackHandler],
-  );
-  return (
-    <OverlayLayerContext value={layer}>
-      <View style={[StyleSheet.absoluteFill, !isTop && styles.covered]}>{children}</View>
-    </OverlayLayerContext>
+    </OverlayControlsContext>
   );
 }
 

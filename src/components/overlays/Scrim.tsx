@@ -1,21 +1,16 @@
-import { useEffect } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useOverlayLayer } from '../../contexts/OverlayContext';
 import { useAppTheme } from '../../contexts/ThemeContext';
 
-/** Dims the screen behind an overlay. A tap on it and Android's back button call `onDismiss`. */
-export function Scrim({ onDismiss }: { onDismiss(): void }) {
+/** Dims the screen behind an overlay, and dismisses the overlay when tapped. */
+export function Scrim() {
   const { colors } = useAppTheme();
-  const { setBackHandler } = useOverlayLayer();
-  useEffect(() => {
-    setBackHandler(onDismiss);
-  }, [setBackHandler, onDismiss]);
+  const { dismiss } = useOverlayLayer();
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={onDismiss}
+    <View
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={dismiss}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
     />
   );

@@ -24,16 +24,19 @@ interface SheetProps extends PropsWithChildren {
   subtitle?: string;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
-  /** Replaces closing, for a sheet that must ask first. */
-  onDismiss?(): void;
+  /** Makes every way of dismissing the sheet ask first. */
+  hasUnsavedChanges?: boolean;
 }
 
-export function Sheet({ title, subtitle, footer, onDismiss, children }: SheetProps) {
+export function Sheet({ title, subtitle, footer, hasUnsavedChanges, children }: SheetProps) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const { close } = useOverlayLayer();
-  const dismissSheet = onDismiss ?? close;
+  const { dismiss, markUnsaved } = useOverlayLayer();
+  useEffect(
+    () => (hasUnsavedChanges ? markUnsaved() : undefined),
+    [hasUnsavedChanges, markUnsaved],
+  );
 
   const offset = useSharedValue(useReducedMotion() ? 0 : height / 2);
   useEffect(() => offset.set(withTiming(0, { duration: 220 })), [offset]);
@@ -44,19 +47,19 @@ export function Sheet({ title, subtitle, footer, onDismiss, children }: SheetPro
     .onChange(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
       offset.set(withTiming(0));
-      if (translationY > DISMISS_DISTANCE) dismissSheet();
+      if (translationY > DISMISS_DISTANCE) dismiss();
     });
 
   return (
     <>
-      <Scrim onDismiss={dismissSheet} />
+      <Scrim />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={styles.frame}
       >
         <Animated.View
-          onAccessibilityEscape={dismissSheet}
+          onAccessibilityEscape={dismiss}
           style={[
             styles.sheet,
             {
@@ -89,7 +92,7 @@ export function Sheet({ title, subtitle, footer, onDismiss, children }: SheetPro
                     </AppText>
                   )}
                 </View>
-                <IconButton icon="x" label="Close" color="secondaryText" onPress={dismissSheet} />
+                <IconButton icon="x" label="Close" color="secondaryText" onPress={dismiss} />
               </View>
             </View>
           </GestureDetector>

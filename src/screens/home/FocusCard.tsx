@@ -38,22 +38,22 @@ export const FocusCard = memo(function FocusCard({ projectId }: { projectId: str
     <ProjectLinkCard
       projectId={projectId}
       label={`${project.name}, focus project, ${RISK_LABELS[plan.risk]}`}
-      gap={10}
-      heading={
-        <View style={styles.heading}>
-          <View style={styles.labels}>
-            <View style={styles.focusLabel}>
-              <Icon name="target" size={14} color="accent" />
-              <AppText variant="caption" weight="bold" color="accent" style={styles.focusText}>
-                Focus
-              </AppText>
-            </View>
-            <RiskBadge risk={plan.risk} />
+      gap={2}
+      overline={
+        <View style={styles.labels}>
+          <View style={styles.focusLabel}>
+            <Icon name="target" size={14} color="accent" />
+            <AppText variant="caption" weight="bold" color="accent" style={styles.focusText}>
+              Focus
+            </AppText>
           </View>
-          <AppText variant="heading" maxFontSizeMultiplier={1.5}>
-            {project.name}
-          </AppText>
+          <RiskBadge risk={plan.risk} />
         </View>
+      }
+      heading={
+        <AppText variant="heading" maxFontSizeMultiplier={1.5} style={styles.name}>
+          {project.name}
+        </AppText>
       }
     >
       <View style={isLargeText ? styles.stackedBody : styles.body}>
@@ -62,14 +62,15 @@ export const FocusCard = memo(function FocusCard({ projectId }: { projectId: str
           <DayFigures project={project} plan={plan} />
           <ProgressBar fraction={plan.done / project.totalAmount} />
           <AppText variant="caption" color="secondaryText">
-            {`${formatNumber(plan.done)} of ${formatNumber(project.totalAmount)} · ${formatDaysLeft(plan.daysLeft)}`}
+            {`${formatNumber(plan.done)} of ${formatNumber(project.totalAmount)}`}
+            {plan.dayState !== 'overdue' && ` · ${formatDaysLeft(plan.daysLeft)}`}
           </AppText>
         </View>
       </View>
       {!isLargeText && <View style={styles.advice}>{advice}</View>}
       <QuickLogButtons project={project} plan={plan} />
-      {isLargeText && advice}
-      <NextStepButton project={project} plan={plan} />
+      {isLargeText && <View style={styles.advice}>{advice}</View>}
+      <NextStepButton project={project} plan={plan} style={styles.nextStep} />
     </ProjectLinkCard>
   );
 });
@@ -105,8 +106,10 @@ function Figure({ label, amount, unit }: { label: string; amount: number; unit: 
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: SPACE.xs, paddingTop: SPACE.lg },
+  name: { paddingVertical: SPACE.xs },
   labels: {
+    marginTop: SPACE.lg,
+    marginBottom: -SPACE.xs,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -118,7 +121,7 @@ const styles = StyleSheet.create({
   body: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
   stackedBody: { alignItems: 'center', gap: SPACE.md },
   figures: { flex: 1, gap: 6 },
-  stackedFigures: { alignSelf: 'stretch', gap: 6 },
+  stackedFigures: { alignSelf: 'stretch', marginBottom: SPACE.sm, gap: 6 },
   figure: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -127,6 +130,7 @@ const styles = StyleSheet.create({
     columnGap: SPACE.xs,
   },
   // Two lines are reserved, so that the buttons below stay put when the sentence changes.
-  advice: { justifyContent: 'center', minHeight: 38, marginVertical: -SPACE.xs },
+  advice: { justifyContent: 'center', minHeight: 38, marginVertical: SPACE.xs },
+  nextStep: { marginTop: 6 },
   figureValue: { lineHeight: 24 },
 });

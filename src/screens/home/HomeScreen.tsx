@@ -51,7 +51,7 @@ export function HomeScreen() {
               <View style={styles.listHeader}>
                 {focusId === null ? (
                   <Notice tone="accent" icon="target">
-                    Open a project to make it your focus.
+                    Open a project and make it your focus.
                   </Notice>
                 ) : (
                   <FocusCard projectId={focusId} />

@@ -1,12 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { useActions } from '../../contexts/StoreContext';
 import type { Plan } from '../../domain/plan';
 import type { Project } from '../../domain/schemas';
 
+interface NextStepButtonProps extends Pick<ButtonProps, 'style'> {
+  project: Project;
+  plan: Plan;
+}
+
 /** The way out of a finished or overdue project. Other projects need none. */
-export function NextStepButton({ project: { id, name }, plan }: { project: Project; plan: Plan }) {
+export function NextStepButton({ project: { id, name }, plan, style }: NextStepButtonProps) {
   const navigation = useNavigation();
   const { setProjectStatus } = useActions();
   if (plan.risk === 'done') {
@@ -17,6 +22,7 @@ export function NextStepButton({ project: { id, name }, plan }: { project: Proje
         icon="check-circle"
         tone="success"
         size="small"
+        style={style}
         onPress={() => setProjectStatus(id, 'completed')}
       />
     );
@@ -29,6 +35,7 @@ export function NextStepButton({ project: { id, name }, plan }: { project: Proje
       icon="flag"
       tone="danger"
       size="small"
+      style={style}
       onPress={() => navigation.navigate('ProjectDetail', { projectId: id })}
     />
   );

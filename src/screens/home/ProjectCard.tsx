@@ -29,7 +29,7 @@ export const ProjectCard = memo(function ProjectCard({ projectId }: { projectId:
   return (
     <ProjectLinkCard
       projectId={projectId}
-      label={`${project.name}, ${project.priority} priority, ${RISK_LABELS[plan.risk]}`}
+      label={`${project.name}, ${RISK_LABELS[plan.risk]}, ${project.priority} priority`}
       gap={SPACE.sm}
       heading={
         <View style={isLargeText ? styles.stackedHeading : styles.heading}>
@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACE.sm,
     paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xs,
   },
   stackedHeading: {
     alignItems: 'flex-start',

@@ -12,6 +12,7 @@ import { useAppTheme } from '../../contexts/ThemeContext';
 import { listActiveProjects } from '../../domain/appData';
 import { formatDate, formatNumber } from '../../domain/format';
 import { countDayProgress } from '../../domain/projects';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { COMPACT_FONT_SCALE, RADIUS, SPACE } from '../../styles/tokens';
 
 export function TodayHeader() {
@@ -21,6 +22,7 @@ export function TodayHeader() {
   const { updateSettings } = useActions();
   const today = useToday();
   const hasSeveralProjects = useAppState((state) => listActiveProjects(state.data).length > 1);
+  const isLargeText = useIsLargeText();
   const otherScheme = scheme === 'dark' ? 'light' : 'dark';
   return (
     <LinearGradient
@@ -37,7 +39,7 @@ export function TodayHeader() {
           color="secondaryText"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
-          {formatDate(today, 'long', today)}
+          {formatDate(today, isLargeText ? 'medium' : 'long', today)}
         </AppText>
         <AppText role="heading" variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           Today

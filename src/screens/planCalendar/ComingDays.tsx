@@ -39,12 +39,13 @@ export function ComingDays({ days, project, onPress }: ComingDaysProps) {
                 <AppText variant="small" weight="medium" style={styles.date}>
                   {formatRelativeDate(day.date, 'medium', today)}
                 </AppText>
-                <AppText variant="small" weight="bold" color="accent" style={styles.target}>
+                <AppText variant="small" weight="bold" color="accent">
                   {formatAmount(day.target, project.unit)}
                 </AppText>
                 <AppText
                   variant="small"
                   color="secondaryText"
+                  style={styles.total}
                 >{`up to ${formatNumber(day.runningTotal)}`}</AppText>
               </Touchable>
             ),
@@ -65,5 +66,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
   },
   date: { minWidth: '30%' },
-  target: { flexGrow: 1 },
+  total: { marginStart: 'auto' },
 });

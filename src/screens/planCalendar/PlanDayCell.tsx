@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useAppTheme } from '../../contexts/ThemeContext';
 import { type CalendarDate, getDayOfMonth } from '../../domain/calendar';
-import { formatAmount, formatCompactNumber, formatDate, formatNumber } from '../../domain/format';
+import { formatCompactNumber, formatDate, formatNumber } from '../../domain/format';
 import type { CalendarDay } from '../../domain/planCalendar';
 import type { Project } from '../../domain/schemas';
 import { TONE_COLORS } from '../../styles/palette';
@@ -19,16 +19,28 @@ interface PlanDayCellProps {
   onPress(): void;
 }
 
+/** A cell is too narrow for five digits. */
+const COMPACT_THRESHOLD = 10_000;
+
+/** The amount that a cell shows: the target, or what was logged once that reaches the target. */
+function getShownAmount({ logged, target }: CalendarDay): number | null {
+  return logged !== 0 && (target === null || logged >= target) ? logged : target;
+}
+
+/** Starts with the date and the amount that the cell shows, so that voice control can name it. */
 function describeCell(day: CalendarDay, unit: string, today: CalendarDate): string {
+  const describeAmount = (amount: number, kind: string) =>
+    `${formatCompactNumber(amount, COMPACT_THRESHOLD)} ${unit} ${kind}`;
+  const target = day.target !== null && describeAmount(day.target, 'planned');
+  const logged = day.logged !== 0 && describeAmount(day.logged, 'logged');
   const facts = [
-    formatDate(day.date, 'long', today),
-    day.date === today && 'today',
-    day.target !== null && `target ${formatAmount(day.target, unit)}`,
+    formatDate(day.date, 'long', day.date),
+    ...(getShownAmount(day) === day.logged ? [logged, target] : [target, logged]),
     day.runningTotal !== null && `up to ${formatNumber(day.runningTotal)}`,
-    day.logged !== 0 && `logged ${formatAmount(day.logged, unit)}`,
     day.isDayOff && 'day off',
     day.isBuffer && 'buffer day',
     day.isDeadline && 'deadline',
+    day.date === today && 'today',
   ];
   return facts.filter(Boolean).join(', ');
 }
@@ -38,8 +50,7 @@ export function PlanDayCell({ day, project, today, onPress }: PlanDayCellProps) 
   const kind = getDayKind(day, project, today);
   const colorPair = kind && TONE_COLORS[kind.tone];
   const color = colorPair?.text ?? 'secondaryText';
-  const amount =
-    day.logged !== 0 && day.logged >= (day.target ?? -Infinity) ? day.logged : day.target;
+  const amount = getShownAmount(day);
   const isMissed = day.date < today && isInProject(day, project);
   const emptyIcon = kind?.icon ?? (isMissed ? 'minus' : null);
   const isOutsidePlan = day.date > today && !isInProject(day, project);
@@ -72,7 +83,7 @@ export function PlanDayCell({ day, project, today, onPress }: PlanDayCellProps) 
             maxFontSizeMultiplier={1}
             style={styles.amount}
           >
-            {formatCompactNumber(amount, 10_000)}
+            {formatCompactNumber(amount, COMPACT_THRESHOLD)}
           </AppText>
         )}
       </View>

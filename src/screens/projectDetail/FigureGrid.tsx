@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { formatNumber } from '../../domain/format';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SPACE } from '../../styles/tokens';
 
@@ -8,6 +9,14 @@ export interface Figure {
   label: string;
   value: string;
   suffix?: string;
+}
+
+export function createPaceFigure(
+  label: string,
+  pace: number | null,
+  format = formatNumber,
+): Figure {
+  return pace === null ? { label, value: '–' } : { label, value: format(pace), suffix: 'a day' };
 }
 
 /** A longer value, such as `100,000`, does not fit a third of a small phone. */
@@ -25,7 +34,7 @@ export function FigureGrid({ figures }: { figures: readonly Figure[] }) {
           accessible
           role="group"
           aria-label={[`${label}:`, value, suffix].join(' ').trim()}
-          style={[styles.figure, { width: `${Math.floor(100 / columnCount)}%` }]}
+          style={{ width: `${Math.floor(100 / columnCount)}%` }}
         >
           <AppText variant="small" color="secondaryText" style={styles.label}>
             {label}
@@ -48,7 +57,12 @@ export function FigureGrid({ figures }: { figures: readonly Figure[] }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md },
-  figure: { paddingEnd: 2 },
   label: { fontSize: 13 },
-  value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.xs },
+  value: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    paddingEnd: SPACE.sm,
+    columnGap: SPACE.xs,
+  },
 });

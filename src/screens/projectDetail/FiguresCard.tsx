@@ -5,11 +5,7 @@ import { useToday } from '../../contexts/StoreContext';
 import { formatCount, formatDate, formatNumber, formatSignedNumber } from '../../domain/format';
 import type { Plan } from '../../domain/plan';
 import type { Project } from '../../domain/schemas';
-import { type Figure, FigureGrid } from './FigureGrid';
-
-function createPaceFigure(label: string, pace: number | null, format = formatNumber): Figure {
-  return pace === null ? { label, value: '–' } : { label, value: format(pace), suffix: 'a day' };
-}
+import { createPaceFigure, type Figure, FigureGrid } from './FigureGrid';
 
 function listFigures(project: Project, plan: Plan): Figure[] {
   const remaining = {

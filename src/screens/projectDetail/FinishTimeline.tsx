@@ -40,10 +40,20 @@ function listMilestones(project: Project, plan: Plan, today: CalendarDate): Mile
   return milestones.sort((first, second) => countDaysBetween(second.date, first.date));
 }
 
+/** Milestones on one date share a dot, because a line between them would suggest a gap. */
+function mergeByDate(milestones: readonly Milestone[]): Milestone[] {
+  return [...new Set(milestones.map(({ date }) => date))].flatMap((date) => {
+    const [first, ...others] = milestones.filter((milestone) => milestone.date === date);
+    const otherLabels = others.map(({ label }) => label.toLowerCase());
+    return first ? [{ ...first, label: [first.label, ...otherLabels].join(', ') }] : [];
+  });
+}
+
 export function FinishTimeline({ project, plan }: { project: Project; plan: Plan }) {
   const { colors } = useAppTheme();
   const today = useToday();
-  const milestones = listMilestones(project, plan, today);
+  const milestones = mergeByDate(listMilestones(project, plan, today));
+  if (milestones.length < 2) return null;
   const getAlignment = (index: number) =>
     index === 0 ? styles.start : index === milestones.length - 1 ? styles.end : styles.middle;
   return (

@@ -20,7 +20,7 @@ import { formatDate, formatNumber } from '../../domain/format';
 import { summarizeProject } from '../../domain/projectSummary';
 import { SPACE } from '../../styles/tokens';
 import { describeFinish } from '../../utils/summaryText';
-import { FigureGrid } from './FigureGrid';
+import { createPaceFigure, FigureGrid } from './FigureGrid';
 import { ProgressChartSection } from './ProgressChartSection';
 import { RecentEntries } from './RecentEntries';
 
@@ -32,6 +32,8 @@ export function InactiveProjectView({ tracked }: { tracked: TrackedProject }) {
   const today = useToday();
   const { project } = tracked;
   const { done, workedDayCount } = summarizeProject(tracked);
+  const averagePace =
+    workedDayCount > 0 ? Math.max(0, done - project.initialDone) / workedDayCount : null;
   const isCompleted = project.status === 'completed';
 
   return (
@@ -86,9 +88,14 @@ export function InactiveProjectView({ tracked }: { tracked: TrackedProject }) {
             figures={[
               { label: 'Total done', value: formatNumber(done), suffix: project.unit },
               { label: 'Days worked', value: formatNumber(workedDayCount) },
-              { label: 'Deadline', value: formatDate(project.deadline, 'short', today) },
+              createPaceFigure('Average', averagePace),
             ]}
           />
+          <Divider />
+          <AppText
+            variant="small"
+            color="secondaryText"
+          >{`Started ${formatDate(project.startDate, 'short', today)} · Deadline ${formatDate(project.deadline, 'short', today)}`}</AppText>
         </Card>
         <ProgressChartSection tracked={tracked} />
         <RecentEntries tracked={tracked} />

@@ -17,7 +17,7 @@ import {
   formatWeekday,
 } from '../../domain/format';
 import { getPlan } from '../../domain/projectPlans';
-import { SPACE } from '../../styles/tokens';
+import { COMPACT_FONT_SCALE, SPACE } from '../../styles/tokens';
 import { ChartCanvas } from './ChartCanvas';
 import { ChartLegend } from './ChartLegend';
 
@@ -122,6 +122,17 @@ export function RecentBarsSection({ tracked }: { tracked: TrackedProject }) {
               </View>
             ))}
           </View>
+          {amounts.every((amount) => amount === 0) && (
+            <AppText
+              variant="small"
+              color="secondaryText"
+              isCentered
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.emptyText}
+            >
+              Each day you log becomes a bar.
+            </AppText>
+          )}
           <View style={[styles.columns, styles.weekdays]}>
             {bars.map(({ date }) => (
               <AppText
@@ -149,6 +160,7 @@ export function RecentBarsSection({ tracked }: { tracked: TrackedProject }) {
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
+  emptyText: { position: 'absolute', top: HEIGHT / 2 - SPACE.sm, start: 0, end: 0 },
   weekdays: { marginTop: SPACE.sm },
   amount: {
     position: 'absolute',

@@ -4,10 +4,9 @@ import { Button } from '../../components/Button';
 import { DayPicker } from '../../components/calendar/DayPicker';
 import { ShareDaysOffRow } from '../../components/calendar/ShareDaysOffRow';
 import { FieldError } from '../../components/FieldError';
-import { DiscardDialog } from '../../components/overlays/DiscardDialog';
 import { Sheet } from '../../components/overlays/Sheet';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useOpenOverlay, useOverlayLayer } from '../../contexts/OverlayContext';
+import { useOverlayLayer } from '../../contexts/OverlayContext';
 import { useToday } from '../../contexts/StoreContext';
 import {
   type CalendarDate,
@@ -38,7 +37,6 @@ interface DaysOffSheetProps {
 export function DaysOffSheet({ projectId, initialDates, weeklyOff, onSave }: DaysOffSheetProps) {
   const today = useToday();
   const { close } = useOverlayLayer();
-  const openOverlay = useOpenOverlay();
   const [dates, setDates] = useState(initialDates);
   const [mode, setMode] = useState<'days' | 'range'>('days');
   const [rangeStart, setRangeStart] = useState<CalendarDate | null>(null);
@@ -78,9 +76,7 @@ export function DaysOffSheet({ projectId, initialDates, weeklyOff, onSave }: Day
     <Sheet
       title="Days off"
       subtitle={mode === 'range' ? rangeHint : 'Tap a day to add or remove it.'}
-      onDismiss={() =>
-        dates === initialDates ? close() : openOverlay(<DiscardDialog onDiscard={close} />)
-      }
+      hasUnsavedChanges={dates !== initialDates}
       footer={
         <>
           <FieldError message={error} />
