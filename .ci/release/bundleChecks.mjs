@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
-import { readFileSync, statSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
 
-const MAX_ASSET_BYTES = 1_000_000;
+import { MAX_ASSET_BYTES, readPlatformExport } from './exportSizes.mjs';
 
 const PLATFORMS = {
   ios: { widgetPackages: ['expo-widgets', '@expo/ui'], otherPlatform: 'android' },
   android: { widgetPackages: ['react-native-android-widget'], otherPlatform: 'ios' },
 };
 
-function createPlatformChecks(exportDirectory, platform, { bundle, assets }) {
+function createPlatformChecks(exportDirectory, platform) {
+  const { bundlePath, assetBytes } = readPlatformExport(exportDirectory, platform);
   const { widgetPackages, otherPlatform } = PLATFORMS[platform];
-  const sourceMap = JSON.parse(readFileSync(path.join(exportDirectory, `${bundle}.map`), 'utf8'));
+  const sourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
   // Each source is relative to the project root: /src/domain/plan.ts.
   const { sources } = sourceMap;
   const listPackageSources = (names) =>
@@ -34,20 +34,14 @@ function createPlatformChecks(exportDirectory, platform, { bundle, assets }) {
       );
     },
     [`${platform} bundle: its assets total at most 1 MB`]() {
-      const byteCount = [...new Set(assets.map((asset) => asset.path))]
-        .map((assetPath) => statSync(path.join(exportDirectory, assetPath)).size)
-        .reduce((sum, size) => sum + size, 0);
-      assert.ok(byteCount <= MAX_ASSET_BYTES, `The assets total ${byteCount} bytes.`);
+      assert.ok(assetBytes <= MAX_ASSET_BYTES, `The assets total ${assetBytes} bytes.`);
     },
   };
 }
 
 export function createBundleChecks(exportDirectory) {
-  const { fileMetadata } = JSON.parse(
-    readFileSync(path.join(exportDirectory, 'metadata.json'), 'utf8'),
-  );
   return {
-    ...createPlatformChecks(exportDirectory, 'ios', fileMetadata.ios),
-    ...createPlatformChecks(exportDirectory, 'android', fileMetadata.android),
+    ...createPlatformChecks(exportDirectory, 'ios'),
+    ...createPlatformChecks(exportDirectory, 'android'),
   };
 }
