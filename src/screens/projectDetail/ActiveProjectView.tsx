@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -14,11 +14,8 @@ import type { TrackedProject } from '../../domain/appData';
 import { getPlan } from '../../domain/projectPlans';
 import { SPACE } from '../../styles/tokens';
 import { FiguresCard } from './FiguresCard';
-import { PlanLinks } from './PlanLinks';
-import { ProgressChartSection } from './ProgressChartSection';
-import { RecentBarsSection } from './RecentBarsSection';
+import { PlanSections } from './PlanSections';
 import { RecentEntries } from './RecentEntries';
-import { RecoverySection } from './RecoverySection';
 import { TodayCard } from './TodayCard';
 
 export function ActiveProjectView({ tracked }: { tracked: TrackedProject }) {
@@ -30,7 +27,8 @@ export function ActiveProjectView({ tracked }: { tracked: TrackedProject }) {
   const recoveryOffset = useRef(0);
   const { project } = tracked;
   const plan = getPlan(tracked, today);
-  const isBehind = plan.risk !== 'onTrack' && plan.risk !== 'done';
+  // Today's number renders first. The sections below it follow without holding it up.
+  const deferredTracked = useDeferredValue(tracked);
 
   return (
     <Screen
@@ -64,19 +62,14 @@ export function ActiveProjectView({ tracked }: { tracked: TrackedProject }) {
           }
         />
         <FiguresCard project={project} plan={plan} />
-        {isBehind && (
-          <View
-            onLayout={({ nativeEvent }) => {
-              recoveryOffset.current = nativeEvent.layout.y;
-            }}
-          >
-            <RecoverySection tracked={tracked} />
-          </View>
-        )}
-        <PlanLinks tracked={tracked} />
-        <RecentBarsSection tracked={tracked} />
-        <ProgressChartSection tracked={tracked} />
-        <RecentEntries tracked={tracked} />
+        <View
+          onLayout={({ nativeEvent }) => {
+            recoveryOffset.current = nativeEvent.layout.y;
+          }}
+        >
+          <PlanSections tracked={deferredTracked} />
+        </View>
+        <RecentEntries tracked={deferredTracked} />
         <ButtonRow
           buttons={[
             plan.risk !== 'done' && {

@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import Animated, {
   FadeIn,
@@ -17,8 +18,12 @@ import { formatRelativeDate } from '../../domain/format';
 
 const ENTRY_COUNT = 20;
 
-export function RecentEntries({ tracked }: { tracked: TrackedProject }) {
+export const RecentEntries = memo(function RecentEntries({ tracked }: { tracked: TrackedProject }) {
   const today = useToday();
+  // Swipeable rows are costly and start below the fold, so they skip the screen's first frame.
+  const isFirstFrame = useDeferredValue(false, true);
+  if (isFirstFrame) return null;
+
   const entries = tracked.entries.slice(-ENTRY_COUNT).reverse();
   return (
     <Section icon="list" title="Recent entries">
@@ -49,4 +54,4 @@ export function RecentEntries({ tracked }: { tracked: TrackedProject }) {
       </LayoutAnimationConfig>
     </Section>
   );
-}
+});
