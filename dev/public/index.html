@@ -22,6 +22,11 @@
         display: flex;
         height: 100%;
       }
+      /* A phone keeps a covered screen's layout. Without one, FlashList mounts every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A phone draws no focus ring around a text input. */
       input {
         outline: none;
