@@ -16,7 +16,7 @@ import { BENCHMARK_SCENARIOS } from './scenarios/benchmark';
 import type { Scenario } from './scenarios/types';
 import { createBrowserServices } from './standIns/browserServices';
 import { BrowserTimePicker } from './standIns/BrowserTimePicker';
-import { applyTextSettings } from './standIns/textSettings';
+import { applyFontScale } from './standIns/fontScale';
 
 const SCENARIOS_BY_NAME = new Map(Object.entries({ ...SCENARIOS, ...BENCHMARK_SCENARIOS }));
 
@@ -42,10 +42,10 @@ async function playScenario(scenario: Scenario, fakes: FakeServices): Promise<vo
 
 async function startPreview(parameters: URLSearchParams): Promise<void> {
   const scenarioName = parameters.get('scenario');
-  const isRightToLeft = I18nManager.isRTL;
+  const fontScale = Number(parameters.get('fontScale'));
   const fakes = { ...createFakeServices(), TimePicker: BrowserTimePicker };
-  fakes.deviceInfo.isRightToLeft = isRightToLeft;
-  applyTextSettings({ fontScale: Number(parameters.get('fontScale')) || 1, isRightToLeft });
+  fakes.deviceInfo.isRightToLeft = I18nManager.isRTL;
+  if (fontScale > 0) applyFontScale(fontScale);
   if (scenarioName === null) return renderApp(createBrowserServices(fakes));
 
   const scenario = SCENARIOS_BY_NAME.get(scenarioName);
