@@ -19,7 +19,8 @@ export const CALENDAR_SCENARIOS: Record<string, Scenario> = {
     expectText('1,667'),
   ),
   'calendar-empty': createCalendarScenario(
-    states.createFinishedProject,
+    states.createStalledProject,
+    pressControl('Previous month'),
     expectText('No targets ahead'),
   ),
   'calendar-overdue': createCalendarScenario(

@@ -44,7 +44,7 @@ export const DETAIL_SCENARIOS: Record<string, Scenario> = {
   'detail-target-met': createDetailScenario(samples.createNovel, 'Done for today'),
   'detail-day-off': createDetailScenario(states.createDayOffProject, 'Work today after all'),
   'detail-not-started': createDetailScenario(states.createFutureProject, 'Starts Feb 1'),
-  'detail-in-buffer': createDetailScenario(states.createInBufferProject, 'into your buffer'),
+  'detail-in-buffer': createDetailScenario(states.createInBufferProject, 'Into your buffer'),
   'detail-overdue': createDetailScenario(states.createOverdueProject, '3 days overdue'),
   'detail-finished': createDetailScenario(states.createFinishedProject, 'All 50 pages done'),
   'detail-completed': createDetailScenario(samples.createCompletedReport, 'Days worked'),

@@ -14,7 +14,7 @@ const CARD_STATES: Record<string, [createProject: ProjectFactory, expectedText: 
   'target-met': [samples.createNovel, 'Next: 30 pages'],
   'day-off': [states.createDayOffProject, 'Day off'],
   'not-started': [states.createFutureProject, 'Starts Feb 1'],
-  'in-buffer': [states.createInBufferProject, 'into your buffer'],
+  'in-buffer': [states.createInBufferProject, 'Into your buffer'],
   'due-today': [states.createDueTodayProject, 'Due today'],
   'no-workdays': [states.createNoWorkdaysProject, 'No workdays are left'],
   overdue: [states.createOverdueProject, '3 days overdue'],
