@@ -1,7 +1,12 @@
 import { unparse } from 'papaparse';
 
 import type { AppData, TrackedProject } from '../domain/appData';
-import { compareEntries } from '../domain/ledger';
+import type { CalendarDate } from '../domain/calendar';
+import { compareEntries, type LedgerEntry } from '../domain/ledger';
+
+interface Row extends LedgerEntry {
+  line: string;
+}
 
 const HEADER = ['Date', 'Project', 'Amount', 'Unit', 'Note', 'Logged at (UTC)'];
 
@@ -21,7 +26,7 @@ function formatText(text: string): string {
   return unparse([[text]], { escapeFormulae: FORMULA_PATTERN });
 }
 
-function listRows({ project, entries }: TrackedProject) {
+function listRows({ project, entries }: TrackedProject): Row[] {
   const name = formatText(project.name);
   const unit = formatText(project.unit);
   return entries.map(({ date, amount, note, createdAt }) => {
@@ -31,11 +36,21 @@ function listRows({ project, entries }: TrackedProject) {
   });
 }
 
+/** Sorts each date's rows separately, which takes far fewer comparisons than one sort of them all. */
+function sortRows(rows: readonly Row[]): Row[] {
+  const rowsByDate = new Map<CalendarDate, Row[]>();
+  for (const row of rows) {
+    const dateRows = rowsByDate.get(row.date);
+    if (dateRows) dateRows.push(row);
+    else rowsByDate.set(row.date, [row]);
+  }
+  return [...rowsByDate.keys()]
+    .sort()
+    .flatMap((date) => rowsByDate.get(date)?.sort(compareEntries) ?? []);
+}
+
 /** One row for each entry of every project, oldest first. */
 export function serializeEntriesCsv(data: AppData): string {
-  const lines = data.projects
-    .flatMap(listRows)
-    .sort(compareEntries)
-    .map(({ line }) => line);
+  const lines = sortRows(data.projects.flatMap(listRows)).map(({ line }) => line);
   return BYTE_ORDER_MARK + [HEADER.join(',')].concat(lines).join('\r\n');
 }
