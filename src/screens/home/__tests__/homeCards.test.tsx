@@ -113,7 +113,7 @@ describe.each([
     ['a future start', { startDate: THURSDAY }, MONDAY, [/^Starts Jan 14/]],
     ['a missed day', {}, TUESDAY, [/^At risk$/, /3 extra a day/]],
     ['an exceeded limit', { dailyCap: 8 }, MONDAY, [/^Late$/, /Exceeds your limit by 2/]],
-    ['the buffer', { bufferDays: 2 }, THURSDAY, [/into your buffer/]],
+    ['the buffer', { bufferDays: 2 }, THURSDAY, [/into your buffer/i]],
     ['the deadline', {}, '2027-01-15', [/Due today/]],
     ['a passed deadline', {}, '2027-01-18', [/^Overdue$/, /3 days overdue/, /new deadline/]],
     ['finished work', { initialDone: 50 }, MONDAY, [/All 50 pages done/, /^Mark complete$/]],

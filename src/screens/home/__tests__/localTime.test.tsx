@@ -25,7 +25,7 @@ describe('in Europe/Madrid, across the change of clocks', () => {
     expectFigure('Workdays left: 5');
     await press('Plan calendar');
     const labels = screen
-      .getAllByLabelText(/target 10 pages/)
+      .getAllByLabelText(/10 pages planned/)
       .map(({ props }) => props.accessibilityLabel);
     expect(labels).toEqual(
       [24, 25, 26, 27, 28].map((day) => expect.stringContaining(`October ${day},`)),

@@ -24,15 +24,15 @@ it('plans 50,000 over 30 days from 1,667 on day one to exactly 50,000 on day 30'
   await renderCalendar([
     buildTrackedProject({ totalAmount: 50_000, unit: 'words', deadline: '2027-02-09' }),
   ]);
-  expectDay(/January 11, today, target 1,667 words, up to 1,667$/);
+  expectDay(/January 11, 1,667 words planned, up to 1,667, today$/);
   await press('Next month');
-  expectDay(/February 9, target 1,666 words, up to 50,000, deadline$/);
+  expectDay(/February 9, 1,666 words planned, up to 50,000, deadline$/);
 });
 
 it('marks logged days, days off, buffer days and the deadline', async () => {
   const tracked = buildTrackedProject({ offDates: [WEDNESDAY], bufferDays: 1 }, [{ amount: 8 }]);
   await renderCalendar([tracked], `${TUESDAY}T09:00`);
-  expectDay(/January 11, logged 8 pages$/);
+  expectDay(/January 11, 8 pages logged$/);
   expectDay(/January 13, day off$/);
   expectDay(/January 15, buffer day, deadline$/);
 });
@@ -43,7 +43,7 @@ it('previews taking a coming day off, and applies it', async () => {
   expectText(/^10 → 13 pages a day/);
   await press('Take this day off');
   expectDay(/January 13, day off$/);
-  expectDay(/January 11, today, target 13 pages/);
+  expectDay(/January 11, 13 pages planned/);
 });
 
 it('adds a day off to all active projects in the same step', async () => {
@@ -59,7 +59,7 @@ it('turns a day off back into a workday', async () => {
   await renderCalendar([buildTrackedProject({ offDates: [WEDNESDAY] })]);
   await press(/^Wednesday, January 13/);
   await press('Work this day');
-  expectDay(/January 13, target 10 pages/);
+  expectDay(/January 13, 10 pages planned/);
 });
 
 it('does not offer to take the last workday off', async () => {
@@ -75,5 +75,5 @@ it('logs for a past day', async () => {
   await enterText('Amount', '9');
   await press('Save');
   expect(await readStoredEntries(keyValueStore)).toMatchObject([{ amount: 9, date: TUESDAY }]);
-  expectDay(/January 12, logged 9 pages$/);
+  expectDay(/January 12, 9 pages logged$/);
 });
