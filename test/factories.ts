@@ -38,6 +38,7 @@ export function buildProject(overrides: Partial<Project> = {}): Project {
     completedDate: null,
     reminderEnabled: false,
     reminderTime: '19:00',
+    entryMode: 'add',
     createdAt: `${startDate}T08:00:00.000Z`,
     updatedAt: `${startDate}T08:00:00.000Z`,
     ...overrides,

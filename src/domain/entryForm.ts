@@ -22,13 +22,16 @@ export interface EntryPreview {
   tracked: TrackedProject;
 }
 
+/** @param emptyMode The mode when `draft` has no amount. */
 export function createEntryFormValues(
   draft: Partial<EntryDraft>,
+  emptyMode: EntryMode,
   today: CalendarDate,
 ): EntryFormValues {
   const { amount = 0, date = today, note } = draft;
+  const filledMode = amount < 0 ? 'subtract' : 'add';
   return {
-    mode: amount < 0 ? 'subtract' : 'add',
+    mode: amount === 0 ? emptyMode : filledMode,
     amount: amount === 0 ? '' : String(Math.abs(amount)),
     date,
     note: note ?? '',

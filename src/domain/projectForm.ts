@@ -204,6 +204,7 @@ export function parseProjectForm(
     completedDate: previousProject?.completedDate ?? null,
     reminderEnabled: values.reminderEnabled,
     reminderTime: values.reminderTime,
+    entryMode: previousProject?.entryMode ?? 'add',
     createdAt: previousProject?.createdAt ?? timestamp,
     updatedAt: timestamp,
   };

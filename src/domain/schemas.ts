@@ -86,6 +86,8 @@ export const projectSchema = v.object({
   completedDate: v.nullable(dateSchema),
   reminderEnabled: v.boolean(),
   reminderTime: timeOfDaySchema,
+  /** The mode in which the entry sheet opens: the one that was last used to log progress. */
+  entryMode: v.picklist(['add', 'set']),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });

@@ -121,6 +121,15 @@ export function createProjectActions(core: StoreCore, deviceSync: DeviceSync) {
       core.showToast({ tone: 'success', message, action: createUndoAction(core, result.value) });
     },
 
+    async rememberEntryMode(projectId: string, entryMode: Project['entryMode']): Promise<void> {
+      await core.runProjectChange(projectId, ({ project }, data) =>
+        createSuccess({
+          data:
+            project.entryMode === entryMode ? data : putProject(data, { ...project, entryMode }),
+        }),
+      );
+    },
+
     async deleteProject(projectId: string): Promise<boolean> {
       const result = await core.runProjectChange(projectId, ({ project }, data, { today }) =>
         createSuccess({ data: deleteProject(data, project, today), project }),

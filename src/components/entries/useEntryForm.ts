@@ -23,10 +23,10 @@ interface EntryFormOptions {
 
 export function useEntryForm({ tracked, entry, initialDraft, onSaved }: EntryFormOptions) {
   const { clock } = useServices();
-  const { logEntry, editEntry } = useActions();
+  const { logEntry, editEntry, rememberEntryMode } = useActions();
   const today = useToday();
   const form = useForm<EntryFormValues>({
-    defaultValues: createEntryFormValues(entry ?? initialDraft, today),
+    defaultValues: createEntryFormValues(entry ?? initialDraft, tracked.project.entryMode, today),
   });
   const values = useWatch({
     control: form.control,
@@ -39,7 +39,10 @@ export function useEntryForm({ tracked, entry, initialDraft, onSaved }: EntryFor
       if (!preview.ok) return;
       const { draft } = preview.value;
       const result = await (entry ? editEntry(entry, draft) : logEntry(tracked.project.id, draft));
-      if (result.ok) onSaved(result);
+      if (!result.ok) return;
+      onSaved(result);
+      if (!entry && values.mode !== 'subtract')
+        await rememberEntryMode(tracked.project.id, values.mode);
     }),
   );
 

@@ -36,6 +36,15 @@ describe('a new entry', () => {
     expect(await readEntries()).toMatchObject([{ amount, date: WEDNESDAY, note: null }]);
   });
 
+  it('opens in Set progress once that was used to log', async () => {
+    await openNewEntry();
+    await press('Set progress', 'radio');
+    await enterText('Amount', '32');
+    await press('Save');
+    await press('Custom amount, Essay');
+    expect(getTopLayer().getByRole('radio', { name: 'Set progress' })).toBeChecked();
+  });
+
   it.each([
     ['60 000', 60_000],
     ['60,000', 60_000],
