@@ -22,3 +22,16 @@ jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated'),
   measure: () => ({ x: 0, y: 0, pageX: 0, pageY: 0, width: 0, height: 0 }),
 }));
+
+// The preset's Modal never reports that it was presented.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect, useEffectEvent } = jest.requireActual('react');
+  function Modal(props: { visible: boolean; onShow(): void }) {
+    const reportShow = useEffectEvent(props.onShow);
+    useEffect(() => {
+      if (props.visible) reportShow();
+    }, [props.visible]);
+    return props.visible ? createElement('Modal', props) : null;
+  }
+  return { __esModule: true, default: Modal };
+});

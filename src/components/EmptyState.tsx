@@ -17,7 +17,7 @@ interface EmptyStateProps extends PropsWithChildren {
 /** Fills a screen that has nothing else to show. `children` are the ways forward. */
 export function EmptyState({ icon, title, message, tone = 'accent', children }: EmptyStateProps) {
   const { height, fontScale } = useWindowDimensions();
-  // The picture gives way, so that the buttons stay in view on a small phone.
+  // The ring shrinks, so that the buttons stay in view on a small phone.
   const ringSize = Math.min(136, Math.round(height / fontScale / 6));
   return (
     <ScrollView contentContainerStyle={styles.content}>

@@ -1,5 +1,5 @@
 import { RISK_LABELS } from '../constants/riskLabels';
-import type { Plan } from '../domain/plan';
+import { isBehind, type Plan } from '../domain/plan';
 import { describePaceChange } from '../utils/planText';
 import { AppText } from './AppText';
 
@@ -11,7 +11,7 @@ interface RiskOutcomeProps {
 
 /** The effect of a proposed change, as nested text: `8 → 4 pages a day · On track`. */
 export function RiskOutcome({ before, after, unit }: RiskOutcomeProps) {
-  const isOnTrack = after.risk === 'onTrack' || after.risk === 'done';
+  const isOnTrack = !isBehind(after.risk);
   const label = RISK_LABELS[after.risk];
   const isStillBehind = !isOnTrack && after.risk === before.risk;
   return (

@@ -11,7 +11,7 @@ import { ToastHost } from './ToastHost';
 /** The height of a tall toast plus that of a button. */
 const TOAST_ZONE_HEIGHT = 140;
 
-interface ScreenProps extends PropsWithChildren {
+interface ScreenFrameProps extends PropsWithChildren {
   header: ReactNode;
   footer?: ReactNode;
   statusBarStyle?: 'light' | 'dark';
@@ -26,7 +26,7 @@ export function Screen({
   statusBarStyle = 'light',
   toastInset = 0,
   children,
-}: ScreenProps) {
+}: ScreenFrameProps) {
   const isFocused = useIsFocused();
   const isOverlayOpen = use(IsOverlayOpenContext);
   const contentBottom = useRef(Infinity);

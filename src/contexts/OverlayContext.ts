@@ -10,6 +10,8 @@ interface OverlayControls {
 }
 
 interface OverlayLayer {
+  /** False until the modal is on screen. */
+  isPresented: boolean;
   close(): void;
   /** Closes the overlay, after asking if it has unsaved changes. */
   dismiss(): void;

@@ -64,7 +64,7 @@ export function getMonthStart(date: CalendarDate, monthOffset = 0): CalendarDate
   return `${year}-${month}-01`;
 }
 
-export function countDaysInMonth(date: CalendarDate): number {
+function countDaysInMonth(date: CalendarDate): number {
   return countDaysBetween(getMonthStart(date), getMonthStart(date, 1));
 }
 

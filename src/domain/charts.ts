@@ -36,7 +36,6 @@ export interface ChartPoint {
 export interface ProgressChart {
   firstDate: CalendarDate;
   lastDate: CalendarDate;
-  totalAmount: number;
   done: ChartPoint[];
   planned: ChartPoint[];
   /** Empty without a pace. It ends below the total when the axis is too short for it. */
@@ -146,7 +145,6 @@ export function getProgressChart(tracked: TrackedProject, today: CalendarDate): 
   return {
     firstDate: toCalendarDate(firstDay),
     lastDate: toCalendarDate(lastDay),
-    totalAmount,
     done: sampleDone(plan, ledger, firstDay, today).map(toPoint),
     planned: samplePlanned(totalAmount, baseline, schedule).map(toPoint),
     forecast: forecast.map(toPoint),

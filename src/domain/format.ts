@@ -14,7 +14,7 @@ const DATE_STYLES = {
 export type DateStyle = keyof typeof DATE_STYLES;
 
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
-const A_SUNDAY = '2023-01-01';
+const REFERENCE_SUNDAY = '2023-01-01';
 const dateFormatters = new Map<string, Intl.DateTimeFormat>();
 let numberFormatter: Intl.NumberFormat | undefined;
 
@@ -79,7 +79,7 @@ export function formatMonth(date: CalendarDate): string {
 
 /** @param weekday 0 for Sunday through 6 for Saturday. */
 export function formatWeekday(weekday: number, width: 'narrow' | 'short' | 'long'): string {
-  return formatCalendarDate(addDays(A_SUNDAY, weekday), { weekday: width });
+  return formatCalendarDate(addDays(REFERENCE_SUNDAY, weekday), { weekday: width });
 }
 
 /** The local time of `instant`: `7:00 PM` or `19:00`. */

@@ -27,8 +27,16 @@ export const RISK_LEVELS = ['overdue', 'late', 'atRisk', 'onTrack', 'done'] as c
 export type Risk = (typeof RISK_LEVELS)[number];
 
 /** What kind of day today is for a project. Each has its own card and widget. */
-export type DayState =
-  'finished' | 'overdue' | 'notStarted' | 'dayOff' | 'targetMet' | 'inBuffer' | 'working';
+export const DAY_STATES = [
+  'finished',
+  'overdue',
+  'notStarted',
+  'dayOff',
+  'targetMet',
+  'inBuffer',
+  'working',
+] as const;
+export type DayState = (typeof DAY_STATES)[number];
 
 export type PlanInput = DaysOff &
   Pick<
@@ -70,6 +78,10 @@ export interface Plan {
   capExcess: number;
   risk: Risk;
   dayState: DayState;
+}
+
+export function isBehind(risk: Risk): boolean {
+  return risk !== 'onTrack' && risk !== 'done';
 }
 
 /** Spreads `amount` over `workdayCount` days, rounding up: 50 over 4 workdays is 13 a day. */

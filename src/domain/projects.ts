@@ -62,9 +62,9 @@ export function updateProjects(
   );
 }
 
-/** Gives focus to the top-sorted active project if `departed` had it. */
-function passFocus(data: AppData, departed: Project, today: CalendarDate): AppData {
-  const [successor] = departed.isFocus ? sortActiveProjects(data, today) : [];
+/** Gives focus to the top-sorted active project if `removedProject` had it. */
+function passFocus(data: AppData, removedProject: Project, today: CalendarDate): AppData {
+  const [successor] = removedProject.isFocus ? sortActiveProjects(data, today) : [];
   return successor ? putProject(data, { ...successor.project, isFocus: true }) : data;
 }
 

@@ -1,7 +1,7 @@
 import type { TrackedProject } from './appData';
 import { computeBaseline } from './baseline';
 import type { CalendarDate } from './calendar';
-import { computeDailyTarget, computePlanFromLedger, type Plan, type Risk } from './plan';
+import { isBehind, computeDailyTarget, computePlanFromLedger, type Plan } from './plan';
 import { getLedger, getPlan } from './projectPlans';
 import { findChangeFailure } from './projectRules';
 import { applyRecoveryChange, type RecoveryChange } from './recoveryChange';
@@ -13,7 +13,6 @@ import { getSchedule } from './workdays';
 export { applyRecoveryChange, type RecoveryChange };
 
 const MAX_OPTION_COUNT = 3;
-const RECOVERABLE_RISKS: readonly Risk[] = ['overdue', 'late', 'atRisk'];
 
 export interface RecoveryOption {
   change: RecoveryChange;
@@ -83,7 +82,7 @@ export function listRecoveryOptions(
   today: CalendarDate,
 ): RecoveryOption[] {
   if (tracked.project.status !== 'active') return [];
-  if (!RECOVERABLE_RISKS.includes(getPlan(tracked, today).risk)) return [];
+  if (!isBehind(getPlan(tracked, today).risk)) return [];
 
   const context = createSearchContext(tracked, today);
   const options = selectBestOptions(context, listHelpfulOptions(context));

@@ -1,21 +1,16 @@
 import type { TrackedProject } from './appData';
 import { addDays, type CalendarDate } from './calendar';
-import { computePlan, type Risk } from './plan';
+import { computePlan } from './plan';
 import { type DatedPlan, listPlansWithoutProgress } from './projectPlans';
 import type { ReminderKind } from './schemas';
 
 const HORIZON_DAYS = 14;
 
 /** iOS keeps only 64 pending notifications for an app. */
-export const MAX_PENDING_REMINDERS = 60;
+const MAX_PENDING_REMINDERS = 60;
 
 export interface Reminder extends DatedPlan {
   kind: ReminderKind;
-}
-
-/** A risk episode lasts until the project is on track or done. */
-export function isInRiskEpisode(risk: Risk): boolean {
-  return risk !== 'onTrack' && risk !== 'done';
 }
 
 /**

@@ -13,7 +13,7 @@ import {
 export const SCHEMA_VERSION = 1;
 
 export const PRIORITIES = ['high', 'normal', 'low'] as const;
-export const THEME_MODES = ['system', 'light', 'dark'] as const;
+const THEME_MODES = ['system', 'light', 'dark'] as const;
 export const ACCENT_NAMES = ['rose', 'blue', 'purple', 'mint', 'orange'] as const;
 
 /** The form of `Date.prototype.toISOString`, in which string order is chronological order. */

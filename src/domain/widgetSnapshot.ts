@@ -2,22 +2,12 @@ import * as v from 'valibot';
 
 import { type AppData, findFocusProject, type Moment } from './appData';
 import { addDays } from './calendar';
-import { type DayState, RISK_LEVELS } from './plan';
+import { DAY_STATES, RISK_LEVELS } from './plan';
 import { type DatedPlan, getPlan, listPlansWithoutProgress } from './projectPlans';
 import { ACCENT_NAMES, dateSchema, timestampSchema } from './schemas';
 
 /** How many days a widget stays correct without the app being opened, today included. */
-export const WIDGET_DAY_COUNT = 14;
-
-const DAY_STATES = [
-  'finished',
-  'overdue',
-  'notStarted',
-  'dayOff',
-  'targetMet',
-  'inBuffer',
-  'working',
-] as const satisfies readonly DayState[];
+const WIDGET_DAY_COUNT = 14;
 
 const amountSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 

@@ -9,7 +9,7 @@ import { getEarlierDate } from '../domain/calendar';
 import { computeAmountLeftOn } from '../domain/reminders';
 import type { ReminderResponse } from '../services/types';
 import { MISSING_PROJECT_MESSAGE } from '../store/storeCore';
-import { parseProjectUrl } from '../utils/deepLinks';
+import { HOME_URL, parseProjectUrl } from '../utils/deepLinks';
 import { toLocalDate } from '../utils/localTime';
 import type { StackRoutes } from './types';
 
@@ -46,6 +46,8 @@ export function useExternalNavigation(navigation: NavigationContainerRef<StackRo
     const removeUrlListener = services.links.addUrlListener((url) => {
       const projectId = parseProjectUrl(url);
       if (projectId !== null) dismissAllOverlays(() => openProject(projectId));
+      else if (url === HOME_URL)
+        dismissAllOverlays(() => navigation.reset({ routes: [{ name: 'Tabs' }] }));
     });
     const removeResponseListener = services.notifier.addResponseListener((response) =>
       dismissAllOverlays(() => followResponse(response)),

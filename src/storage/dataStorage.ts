@@ -4,7 +4,7 @@ import { serializeLayoutManifest, updateLayout } from './layout';
 import { listRecordIds, serializeManifest } from './manifest';
 import { readLayout } from './readLayout';
 import { MANIFEST_KEY, serializeRecord, toRecordId, toRecordKey } from './records';
-import { readStoreState, type StoreState } from './storeState';
+import { readStorageState, type StorageState } from './storageState';
 
 export type LoadResult =
   | { status: 'loaded'; data: AppData }
@@ -32,10 +32,10 @@ function hasSucceeded(operation: Promise<void>): Promise<boolean> {
 }
 
 export function createDataStorage(keyValueStore: KeyValueStore): DataStorage {
-  let knownState: StoreState | null = null;
+  let knownState: StorageState | null = null;
 
-  async function getState(): Promise<StoreState> {
-    knownState ??= (await readStoreState(keyValueStore)).state;
+  async function getState(): Promise<StorageState> {
+    knownState ??= (await readStorageState(keyValueStore)).state;
     return knownState;
   }
 
@@ -46,7 +46,7 @@ export function createDataStorage(keyValueStore: KeyValueStore): DataStorage {
   }
 
   /** The one step that switches between the old data and the new. */
-  async function replaceManifest(state: StoreState, text: string): Promise<void> {
+  async function replaceManifest(state: StorageState, text: string): Promise<void> {
     try {
       await writeManifest(text);
     } catch (error) {
@@ -69,7 +69,7 @@ export function createDataStorage(keyValueStore: KeyValueStore): DataStorage {
   }
 
   async function readData(): Promise<LoadResult> {
-    const { state, manifest } = await readStoreState(keyValueStore);
+    const { state, manifest } = await readStorageState(keyValueStore);
     if (manifest.status === 'empty' && state.manifestText !== null) {
       await clearEmptyStore(state.obsoleteKeys);
     }
@@ -88,7 +88,7 @@ export function createDataStorage(keyValueStore: KeyValueStore): DataStorage {
     return readData().catch(() => ({ status: 'unreadable' }));
   }
 
-  async function writeRecords(state: StoreState, records: [string, string][]): Promise<void> {
+  async function writeRecords(state: StorageState, records: [string, string][]): Promise<void> {
     try {
       await keyValueStore.writeValues(records);
     } catch (error) {
@@ -123,7 +123,7 @@ export function createDataStorage(keyValueStore: KeyValueStore): DataStorage {
   }
 
   async function erase(): Promise<void> {
-    const { state } = await readStoreState(keyValueStore);
+    const { state } = await readStorageState(keyValueStore);
     await replaceManifest(state, serializeManifest(null));
     knownState = null;
     await clearEmptyStore(state.obsoleteKeys);

@@ -67,22 +67,28 @@ export function updateLayout(
 
   // Projects that changed, moved or were deleted. All others are reused without a lookup.
   const previousProjects = previous?.projects ?? [];
-  const displaced = previousProjects.filter(
+  const changedLayouts = previousProjects.filter(
     ({ tracked }, index) => tracked !== data.projects[index],
   );
-  const displacedById = new Map(displaced.map((layout) => [layout.tracked.project.id, layout]));
+  const changedLayoutsById = new Map(
+    changedLayouts.map((layout) => [layout.tracked.project.id, layout]),
+  );
   const updated: ProjectLayout[] = [];
   const projects = data.projects.map((tracked, index) => {
     const previousProject = previousProjects[index];
     if (previousProject?.tracked === tracked) return previousProject;
-    const layout = updateProjectLayout(displacedById.get(tracked.project.id), tracked, addRecord);
+    const layout = updateProjectLayout(
+      changedLayoutsById.get(tracked.project.id),
+      tracked,
+      addRecord,
+    );
     updated.push(layout);
     return layout;
   });
 
   const usedIds = new Set(listIds(settingsId, notificationsId, updated));
   const previousIds = previous
-    ? listIds(previous.settingsId, previous.notificationsId, displaced)
+    ? listIds(previous.settingsId, previous.notificationsId, changedLayouts)
     : [];
   return {
     layout: { data, settingsId, notificationsId, projects },

@@ -36,6 +36,8 @@ export function createAppStore(services: Services) {
 
   /** Loads the data and follows the clock and the app's lifecycle until the result is called. */
   function startSession(): Unsubscribe {
+    // On Android, the widget's background task may have started the runtime long before.
+    if (lifecycle.hasTimeZoneChanged()) void core.enqueue(lifecycle.reloadApp);
     refreshToday();
     void dataActions.loadData().then(settingsActions.verifyReminderPermission);
     const unsubscribe = lifecycle.addStateListener((appState) => {

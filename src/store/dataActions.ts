@@ -3,44 +3,45 @@ import { createFailure, type Result } from '../domain/result';
 import type { OutgoingFile } from '../services/types';
 import { type Backup, parseBackup, readBackupFile, serializeBackup } from '../storage/backup';
 import { serializeEntriesCsv } from '../storage/entriesCsv';
-import type { LaunchProblem, LaunchState } from './state';
+import type { LaunchState } from './state';
 import type { StoreCore } from './storeCore';
 
 /** Loading, exporting, replacing and deleting the data as a whole. */
 export function createDataActions(core: StoreCore) {
   const { deviceInfo, files } = core.services;
-  /** The data that needs no new automatic backup; null when the backup is known to be missing. */
+  /** The data that needs no new automatic backup; null when the backup may be old or missing. */
   let backedUpData: AppData | null = null;
 
-  function createBlockedState(
-    problem: LaunchProblem,
-    backupText: string | null = null,
-  ): LaunchState {
-    const backup = backupText === null ? null : parseBackup(backupText);
-    return { status: 'blocked', problem, automaticBackup: backup?.ok ? backup.value : null };
+  /** Reports whether an automatic backup exists, and its contents if they can be read. */
+  async function findAutomaticBackup(): Promise<{ exists: boolean; backup: Backup | null }> {
+    try {
+      const text = await files.readAutomaticBackup();
+      const result = text === null ? null : parseBackup(text);
+      return { exists: text !== null, backup: result?.ok ? result.value : null };
+    } catch {
+      return { exists: true, backup: null };
+    }
   }
 
   async function readLaunchState(): Promise<{ launch: LaunchState; data?: AppData }> {
     const result = await core.storage.load();
     if (result.status === 'loaded') return { launch: { status: 'ready' }, data: result.data };
     if (result.status === 'newer' || result.status === 'unreadable') {
-      return { launch: createBlockedState(result.status) };
+      return { launch: { status: 'blocked', problem: result.status, automaticBackup: null } };
     }
-    const backupText = await files.readAutomaticBackup();
-    if (result.status === 'corrupt') return { launch: createBlockedState('corrupt', backupText) };
+    const { exists, backup } = await findAutomaticBackup();
     // AsyncStorage can silently come back empty. Only the backup shows that there was data.
-    return {
-      launch: backupText === null ? { status: 'ready' } : createBlockedState('missing', backupText),
-    };
+    if (result.status === 'empty' && !exists) return { launch: { status: 'ready' } };
+    const problem = result.status === 'empty' ? 'missing' : 'corrupt';
+    return { launch: { status: 'blocked', problem, automaticBackup: backup } };
   }
 
   function loadData(): Promise<void> {
     return core.enqueue(async () => {
-      const loaded = await readLaunchState().catch(() => ({
-        launch: createBlockedState('unreadable'),
-      }));
+      const loaded = await readLaunchState();
       core.state.setState({ ...loaded, today: core.getMoment().today });
-      backedUpData = core.state.getState().data;
+      // The last run may have ended before writing its backup, and iOS may have purged the file.
+      backedUpData = loaded.data ? null : core.state.getState().data;
     });
   }
 

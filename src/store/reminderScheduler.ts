@@ -5,13 +5,9 @@ import {
   type TrackedProject,
 } from '../domain/appData';
 import { addDays, type CalendarDate } from '../domain/calendar';
+import { isBehind } from '../domain/plan';
 import { getPlan } from '../domain/projectPlans';
-import {
-  isInRiskEpisode,
-  planReminders,
-  type Reminder,
-  shareReminderBudget,
-} from '../domain/reminders';
+import { planReminders, type Reminder, shareReminderBudget } from '../domain/reminders';
 import type { ScheduledNotification } from '../domain/schemas';
 import type { Notifier } from '../services/types';
 import { toInstant, toLocalDate, toLocalTime } from '../utils/localTime';
@@ -52,7 +48,7 @@ function listFiredRiskRecords(data: AppData, { now, today }: LocalClock): Schedu
   return data.notifications.filter(({ projectId, kind, fireAt }) => {
     if (kind !== 'risk' || new Date(fireAt) > now) return false;
     const tracked = findProject(data, projectId);
-    return tracked?.project.status === 'active' && isInRiskEpisode(getPlan(tracked, today).risk);
+    return tracked?.project.status === 'active' && isBehind(getPlan(tracked, today).risk);
   });
 }
 

@@ -2,7 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Moment } from '../domain/appData';
-import type { CalendarDate } from '../domain/calendar';
+import { addDays, type CalendarDate } from '../domain/calendar';
 
 // The only conversions between instants and the device's local calendar.
 
@@ -26,6 +26,9 @@ export function toMoment(instant: Date): Moment {
 
 /** An instant that shows `time` (`HH:mm`), for pickers and formatters that take only a `Date`. */
 export function toTimeInstant(time: string): Date {
-  // No time zone changed its clocks on this date, so every time exists on it.
-  return toInstant('2020-01-15', time);
+  // Hermes applies today's offset to past dates, so the instant must be near today. A time that
+  // today's clock change skips exists tomorrow.
+  const today = toLocalDate(new Date());
+  const instant = toInstant(today, time);
+  return toLocalTime(instant) === time ? instant : toInstant(addDays(today, 1), time);
 }

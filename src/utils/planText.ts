@@ -37,7 +37,7 @@ export function describeDay(project: Project, plan: Plan, today: CalendarDate): 
 }
 
 /** `Next: 10 pages tomorrow.` Meaningful once nothing is left to do today. */
-export function describeNextTarget(project: Project, plan: Plan, today: CalendarDate): string {
+function describeNextTarget(project: Project, plan: Plan, today: CalendarDate): string {
   const amount = formatAmount(plan.requiredPace, project.unit);
   return plan.nextWorkday
     ? `Next: ${amount} ${describeWhen(plan.nextWorkday, today)}.`

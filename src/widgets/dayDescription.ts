@@ -94,7 +94,7 @@ function formatNextTarget(prefix: string, { date, nextWorkday, requiredPace }: W
   return `${prefix}: ${formatNumber(requiredPace)} ${dayText}`;
 }
 
-export function describeDay(snapshot: WidgetSnapshot, day: WidgetDay): DayDescription {
+export function describeWidgetDay(snapshot: WidgetSnapshot, day: WidgetDay): DayDescription {
   switch (day.dayState) {
     case 'working':
       return describeTarget(snapshot, day);

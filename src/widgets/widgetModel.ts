@@ -4,7 +4,7 @@ import { formatAmount, formatDate, formatNumber } from '../domain/format';
 import type { Risk } from '../domain/plan';
 import type { WidgetDay, WidgetSnapshot } from '../domain/widgetSnapshot';
 import { createProjectUrl, HOME_URL } from '../utils/deepLinks';
-import { describeDay, type DayDescription } from './dayDescription';
+import { describeWidgetDay, type DayDescription } from './dayDescription';
 import { RISK_ICONS, type WidgetIcon } from './widgetIcons';
 
 // The models are plain data without null or undefined, because iOS stores them in a property list.
@@ -61,7 +61,7 @@ export const OUT_OF_DATE_MODEL: MessageModel = {
 
 function createProjectModel(snapshot: WidgetSnapshot, day: WidgetDay, url: string): ProjectModel {
   const { name, unit, done, totalAmount, deadline } = snapshot;
-  const description = describeDay(snapshot, day);
+  const description = describeWidgetDay(snapshot, day);
   const riskLabel = RISK_LABELS[day.risk];
   const deadlineText = formatDate(deadline, 'short', day.date);
   const isDueThisYear = deadline.slice(0, 4) === day.date.slice(0, 4);

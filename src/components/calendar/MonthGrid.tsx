@@ -15,6 +15,7 @@ import {
   toDayNumber,
 } from '../../domain/calendar';
 import { formatMonth, formatWeekday } from '../../domain/format';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { COMPACT_FONT_SCALE, MIN_TARGET_SIZE, SPACE } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -56,6 +57,7 @@ export function MonthGrid({
   hasFixedHeight = false,
 }: MonthGridProps) {
   const weekStart = useAppState((state) => state.data.settings.weekStart);
+  useAnnouncement(formatMonth(month));
 
   function renderArrow({ icon, label, monthOffset }: (typeof ARROWS)[keyof typeof ARROWS]) {
     const target = getMonthStart(
@@ -80,7 +82,7 @@ export function MonthGrid({
         {renderArrow(ARROWS.previousMonth)}
         <AppText
           role="heading"
-          aria-live="polite"
+
           weight="semibold"
           isCentered
           maxFontSizeMultiplier={1.15}

@@ -1,11 +1,15 @@
-import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Platform, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
+import { useOverlayLayer } from '../../contexts/OverlayContext';
 import { useAppTheme } from '../../contexts/ThemeContext';
 import type { EntryMode } from '../../domain/entryForm';
 import { COMPACT_FONT_SCALE, FONT_FAMILIES, MIN_TARGET_SIZE, SPACE } from '../../styles/tokens';
 import { AppText } from '../AppText';
 
 const SIGNS: Record<EntryMode, string> = { add: '+', subtract: '−', set: '' };
+/** Android gives the dialog's window focus shortly after it reports the dialog as shown. */
+const FOCUS_DELAY_MS = Platform.OS === 'android' ? 150 : 0;
 const MAX_FONT_SIZE = 56;
 /** The width of the widest Outfit Bold digit, as a fraction of the font size. */
 const DIGIT_WIDTH = 0.68;
@@ -30,6 +34,17 @@ export function AmountInput({
 }: AmountInputProps) {
   const { colors } = useAppTheme();
   const { width: windowWidth } = useWindowDimensions();
+  const { isPresented } = useOverlayLayer();
+  const input = useRef<TextInput>(null);
+
+  // TextInput's own `autoFocus` runs before Android's dialog can show a keyboard, and runs again on
+  // iOS whenever the sheet is uncovered.
+  useEffect(() => {
+    if (!autoFocus || !isPresented) return undefined;
+    const timeout = setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [autoFocus, isPresented]);
+
   const characterCount = Math.max(1, value.length);
   const fontSize = Math.min(MAX_FONT_SIZE, (windowWidth * 0.6) / (characterCount * DIGIT_WIDTH));
   const digitStyle = { fontSize, lineHeight: fontSize * 1.25 };
@@ -55,7 +70,7 @@ export function AmountInput({
             value={value}
             onChangeText={onChangeText}
             onSubmitEditing={onSubmit}
-            autoFocus={autoFocus}
+            ref={input}
             inputMode="numeric"
             selectTextOnFocus
             maxFontSizeMultiplier={1}

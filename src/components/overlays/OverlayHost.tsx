@@ -12,6 +12,7 @@ import {
 import { SPACE } from '../../styles/tokens';
 import { ToastHost } from '../ToastHost';
 import { DiscardDialog } from './DiscardDialog';
+import { useModalPresentation } from './useModalPresentation';
 import { useOverlayStack } from './useOverlayStack';
 
 /**
@@ -22,6 +23,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const { overlays, isOpen, openOverlay, closeOverlay, closeAllOverlays } = useOverlayStack();
+  const { modalKey, isPresented, handleShow } = useModalPresentation(isOpen);
   const [unsavedIds] = useState(() => new Set<number>());
   const topId = overlays[overlays.length - 1]?.id;
 
@@ -52,6 +54,8 @@ export function OverlayHost({ children }: PropsWithChildren) {
     <OverlayControlsContext value={controls}>
       <IsOverlayOpenContext value={isOpen}>{children}</IsOverlayOpenContext>
       <Modal
+        key={modalKey}
+        onShow={handleShow}
         aria-label="Countback"
         visible={isOpen}
         transparent
@@ -65,6 +69,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
             <OverlayLayerContext
               key={id}
               value={{
+                isPresented,
                 close: () => closeOverlay(id),
                 dismiss: () => dismissOverlay(id),
                 markUnsaved() {

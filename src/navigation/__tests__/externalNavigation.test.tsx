@@ -45,6 +45,13 @@ describe('a link', () => {
     expectHeading('Today');
   });
 
+  it('opens Home when it names no project', async () => {
+    const { links } = await renderApp({ data });
+    await openTab('Settings');
+    await dispatchEvent(() => links.sendUrl('countback://'));
+    expectHeading('Today');
+  });
+
   it('lands on Home with a toast when its project is missing', async () => {
     const { links } = await renderApp({ data });
     await openTab('Settings');

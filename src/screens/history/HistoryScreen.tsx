@@ -9,7 +9,7 @@ import type { TrackedProject } from '../../domain/appData';
 import { HistoryList } from './HistoryList';
 import { ProjectFilter } from './ProjectFilter';
 
-/** The projects, held still while History is hidden so that logging elsewhere costs it nothing. */
+/** The projects, not updated while History is hidden, so that logging elsewhere does not render it. */
 function useVisibleProjects(): readonly TrackedProject[] {
   const isFocused = useIsFocused();
   const projects = useAppState((state) => (isFocused ? state.data.projects : null));

@@ -80,16 +80,16 @@ function DayFigures({ project, plan }: { project: Project; plan: Plan }) {
   return (
     <>
       {isWorkingDay(plan) ? (
-        <Figure label="Today’s target" amount={plan.todayTarget} unit={project.unit} />
+        <AmountLine label="Today’s target" amount={plan.todayTarget} unit={project.unit} />
       ) : (
         <AppText variant="subheading">{describeDay(project, plan, today)}</AppText>
       )}
-      <Figure label="Logged today" amount={plan.loggedToday} unit={project.unit} />
+      <AmountLine label="Logged today" amount={plan.loggedToday} unit={project.unit} />
     </>
   );
 }
 
-function Figure({ label, amount, unit }: { label: string; amount: number; unit: string }) {
+function AmountLine({ label, amount, unit }: { label: string; amount: number; unit: string }) {
   return (
     <View accessible style={styles.figure}>
       <AppText variant="small" color="secondaryText">

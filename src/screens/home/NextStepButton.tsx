@@ -10,7 +10,7 @@ interface NextStepButtonProps extends Pick<ButtonProps, 'style'> {
   plan: Plan;
 }
 
-/** The way out of a finished or overdue project. Other projects need none. */
+/** Completes a finished project, or opens an overdue one. It is absent for any other. */
 export function NextStepButton({ project: { id, name }, plan, style }: NextStepButtonProps) {
   const navigation = useNavigation();
   const { setProjectStatus } = useActions();

@@ -55,7 +55,7 @@ export function LaunchProblemScreen({ problem, automaticBackup }: LaunchProblemS
   return (
     <StandaloneScreen>
       <EmptyState {...PROBLEM_TEXTS[problem]} tone="warning">
-        {problem === 'unreadable' && (
+        {problem !== 'newer' && !automaticBackup && (
           <Button
             label="Try again"
             icon="refresh-cw"
@@ -70,7 +70,7 @@ export function LaunchProblemScreen({ problem, automaticBackup }: LaunchProblemS
             <Button
               label="Restore from a backup"
               icon="download"
-              tone={automaticBackup ? 'accent' : 'primary'}
+
               onPress={restoreFromFile}
             />
             <Button

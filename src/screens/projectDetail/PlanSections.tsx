@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '../../contexts/StoreContext';
 import type { TrackedProject } from '../../domain/appData';
+import { isBehind } from '../../domain/plan';
 import { getPlan } from '../../domain/projectPlans';
 import { SPACE } from '../../styles/tokens';
 import { PlanLinks } from './PlanLinks';
@@ -14,7 +15,7 @@ export const PlanSections = memo(function PlanSections({ tracked }: { tracked: T
   const { risk } = getPlan(tracked, useToday());
   return (
     <View style={styles.sections}>
-      {risk !== 'onTrack' && risk !== 'done' && <RecoverySection tracked={tracked} />}
+      {isBehind(risk) && <RecoverySection tracked={tracked} />}
       <PlanLinks tracked={tracked} />
       <RecentBarsSection tracked={tracked} />
       <ProgressChartSection tracked={tracked} />

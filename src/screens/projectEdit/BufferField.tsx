@@ -4,14 +4,16 @@ import { AppText } from '../../components/AppText';
 import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { formatNumber } from '../../domain/format';
+import { formatCount, formatNumber } from '../../domain/format';
 import { MAX_BUFFER_DAYS } from '../../domain/limits';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useProjectField } from './useProjectForm';
 
 const BUTTON_COLORS = { color: 'onAccentContainer', background: 'accentContainer' } as const;
 
 export function BufferField() {
   const { value, onChange, error } = useProjectField('bufferDays');
+  useAnnouncement(formatCount(value, 'buffer day'));
   return (
     <View>
       <ListRow title="Buffer days" subtitle="Workdays kept spare">
@@ -23,7 +25,7 @@ export function BufferField() {
             disabled={value === 0}
             onPress={() => onChange(value - 1)}
           />
-          <AppText aria-live="polite" variant="subheading" isCentered style={styles.value}>
+          <AppText variant="subheading" isCentered style={styles.value}>
             {formatNumber(value)}
           </AppText>
           <IconButton

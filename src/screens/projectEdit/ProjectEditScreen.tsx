@@ -24,7 +24,7 @@ import { LimitSection } from './LimitSection';
 import { ReminderSection } from './ReminderSection';
 import { SaveBar } from './SaveBar';
 import { ScheduleSection } from './ScheduleSection';
-import { useLeaveGuard } from './useLeaveGuard';
+import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 import { useProjectForm } from './useProjectForm';
 
 const SECTIONS = [
@@ -49,7 +49,7 @@ export function ProjectEditScreen({ navigation, route }: ScreenProps<'ProjectEdi
   const [savedId, setSavedId] = useState<string | null>(null);
 
   const isDeleted = projectId !== null && tracked === undefined;
-  useLeaveGuard(form.formState.isDirty && savedId === null && !isDeleted);
+  useUnsavedChangesGuard(form.formState.isDirty && savedId === null && !isDeleted);
   // Navigation waits for the render in which the guard is off.
   useEffect(() => {
     if (isDeleted) navigation.popToTop();

@@ -1,3 +1,5 @@
+import { Keyboard } from 'react-native';
+
 import { ListCard } from '../../components/ListCard';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -15,6 +17,8 @@ export function ReminderSection({ projectId }: { projectId: string | null }) {
   const isPaused = wasEnabled && isEnabled.value && !areRemindersOn;
 
   async function setEnabled(value: boolean) {
+    // The keyboard would cover the toast that explains a refused permission.
+    Keyboard.dismiss();
     isEnabled.onChange(value && (await requestReminderPermission()));
   }
 

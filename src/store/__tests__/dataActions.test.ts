@@ -30,6 +30,13 @@ describe('the automatic backup', () => {
     expect(JSON.parse(services.files.automaticBackup ?? '').entryCount).toBe(1);
   });
 
+  it('is written again after a relaunch, in case the system purged it', async () => {
+    const { services } = await launchWithBackup();
+    services.files.automaticBackup = null;
+    await (await launchStore({ services })).sendAppState('background');
+    expect(services.files.automaticBackup).not.toBeNull();
+  });
+
   it('is not written on a fresh install', async () => {
     const { services, sendAppState } = await launchStore();
     await sendAppState('background');
@@ -88,7 +95,15 @@ describe('a blocked launch', () => {
     services.keyValueStore.values.clear();
     services.files.setFailing(true);
     const { getState } = await launchStore({ services });
-    expect(getState().launch).toMatchObject({ problem: 'unreadable' });
+    expect(getState().launch).toMatchObject({ problem: 'missing' });
+  });
+
+  it('reports corrupt data as corrupt when the backup is unreadable', async () => {
+    const { services } = await launchWithBackup();
+    services.keyValueStore.corruptValues();
+    services.files.setFailing(true);
+    const { getState } = await launchStore({ services });
+    expect(getState().launch).toMatchObject({ problem: 'corrupt', automaticBackup: null });
   });
 });
 

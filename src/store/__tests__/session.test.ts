@@ -75,6 +75,13 @@ describe('a time-zone change', () => {
     expect(entryCountAtReload).toBe(2);
   });
 
+  it('reloads an app whose runtime started in another zone', async () => {
+    const { services } = await launchStore({ data });
+    services.lifecycle.isInOtherTimeZone = true;
+    await launchStore({ services });
+    expect(services.lifecycle.reloadCount).toBe(1);
+  });
+
   it('is the only reason to reload', async () => {
     const { services, resumeAt } = await launchStore();
     await resumeAt(`${TUESDAY}T09:00`);

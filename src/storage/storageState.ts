@@ -4,7 +4,7 @@ import { listRecordIds, type ParsedManifest, parseManifest } from './manifest';
 import { getNextSequenceNumber, KEY_PREFIX, MANIFEST_KEY, toRecordKey } from './records';
 
 /** What is known about the key-value store's contents between two operations. */
-export interface StoreState {
+export interface StorageState {
   manifestText: string | null;
   /** Null unless the stored data is known to be valid. */
   layout: Layout | null;
@@ -14,9 +14,9 @@ export interface StoreState {
 }
 
 /** Reads the manifest and the keys, but no record: every record counts as obsolete. */
-export async function readStoreState(
+export async function readStorageState(
   keyValueStore: KeyValueStore,
-): Promise<{ state: StoreState; manifest: ParsedManifest }> {
+): Promise<{ state: StorageState; manifest: ParsedManifest }> {
   const allKeys = await keyValueStore.listKeys();
   const [manifestText = null] = await keyValueStore.readValues([MANIFEST_KEY]);
   const recordKeys = allKeys.filter((key) => key.startsWith(KEY_PREFIX) && key !== MANIFEST_KEY);

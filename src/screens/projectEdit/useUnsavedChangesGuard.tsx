@@ -4,7 +4,7 @@ import { DiscardDialog } from '../../components/overlays/DiscardDialog';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
 
 /** Asks before the screen is left while `hasUnsavedChanges`. */
-export function useLeaveGuard(hasUnsavedChanges: boolean): void {
+export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
   const navigation = useNavigation();
   const openOverlay = useOpenOverlay();
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
