@@ -18,16 +18,25 @@ const TONE_ICONS: Record<Toast['tone'], IconName> = {
 };
 const MAX_FONT_SCALE = 1.4;
 
-export type ToastPosition = { top: number } | { bottom: number };
+interface ToastHostProps {
+  /** The distance from the top edge. */
+  top: number;
+  /** The distance from the bottom edge. */
+  bottom?: number;
+  isAtTop?: boolean;
+}
 
-/** Shows the current toast. Each toast stays at the `position` that applied when it appeared. */
-export function ToastHost({ position }: { position: ToastPosition }) {
+/** Shows the current toast. Each toast stays at the edge that applied when it appeared. */
+export function ToastHost({ top, bottom, isAtTop = true }: ToastHostProps) {
   const toast = useAppState((state) => state.toast);
-  const [shown, setShown] = useState({ toast, position });
-  if (shown.toast !== toast) setShown({ toast, position });
+  const [shown, setShown] = useState({ toast, isAtTop });
+  if (shown.toast !== toast) setShown({ toast, isAtTop });
   if (!toast) return null;
   return (
-    <Animated.View entering={FadeIn.duration(150)} style={[styles.host, shown.position]}>
+    <Animated.View
+      entering={FadeIn.duration(150)}
+      style={[styles.host, shown.isAtTop ? { top } : { bottom }]}
+    >
       <ToastBar toast={toast} />
     </Animated.View>
   );

@@ -22,20 +22,25 @@ export interface EntryPreview {
   tracked: TrackedProject;
 }
 
-/** @param emptyMode The mode when `draft` has no amount. */
+/**
+ * A project that is logged by position opens in that mode, and so does its newest entry, which
+ * shows the position that it reached.
+ *
+ * @param draft The entry to edit, or the values to start a new one with.
+ */
 export function createEntryFormValues(
+  tracked: TrackedProject,
   draft: Partial<EntryDraft>,
-  emptyMode: EntryMode,
   today: CalendarDate,
 ): EntryFormValues {
-  const { amount = 0, date = today, note } = draft;
-  const filledMode = amount < 0 ? 'subtract' : 'add';
-  return {
-    mode: amount === 0 ? emptyMode : filledMode,
-    amount: amount === 0 ? '' : String(Math.abs(amount)),
-    date,
-    note: note ?? '',
-  };
+  const { amount = 0, date = today } = draft;
+  const { entryMode } = tracked.project;
+  const common = { date, note: draft.note ?? '' };
+  if (amount === 0) return { ...common, mode: entryMode, amount: '' };
+  if (entryMode === 'set' && draft === tracked.entries[tracked.entries.length - 1]) {
+    return { ...common, mode: 'set', amount: String(sumProgress(tracked)) };
+  }
+  return { ...common, mode: amount < 0 ? 'subtract' : 'add', amount: String(Math.abs(amount)) };
 }
 
 /** Converts a position to a difference: "I'm on page 212" with 200 done is +12. */

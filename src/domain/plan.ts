@@ -74,6 +74,8 @@ export interface Plan {
   isForecastEarly: boolean;
   /** True when the forecast is past its early stage and misses `effectiveDeadline`. */
   isPaceTooSlow: boolean;
+  /** True when the work since `baselineDate` covers an even share for each elapsed workday. */
+  isOnBaseline: boolean;
   catchUpExtra: number;
   capExcess: number;
   risk: Risk;
@@ -82,6 +84,14 @@ export interface Plan {
 
 export function isBehind(risk: Risk): boolean {
   return risk !== 'onTrack' && risk !== 'done';
+}
+
+/**
+ * True when only days before the current plan make it at risk: after a missed week and a new
+ * deadline, meeting each target clears the risk once that week leaves the 7-day pace.
+ */
+export function isRecovering(plan: Plan): boolean {
+  return plan.risk === 'atRisk' && plan.catchUpExtra === 0 && plan.isOnBaseline;
 }
 
 /** Spreads `amount` over `workdayCount` days, rounding up: 50 over 4 workdays is 13 a day. */
@@ -145,10 +155,11 @@ export function computePlanFromLedger(
     remainingToday > 0 ? todayTarget : computeDailyTarget(remaining, laterWorkdayCount);
   const nextWorkday = findWorkdayFrom(schedule, firstLaterDay, 1);
 
-  const baselinePace = computeDailyTarget(
-    remaining + sumDailyAmounts(ledger, project.baselineDate, today),
-    countWorkdays(schedule, toDayNumber(project.baselineDate), finishDay),
-  );
+  const baselineDay = toDayNumber(project.baselineDate);
+  const baselineAmount = remaining + sumDailyAmounts(ledger, project.baselineDate, today);
+  const baselineWorkdayCount = countWorkdays(schedule, baselineDay, finishDay);
+  const baselinePace = computeDailyTarget(baselineAmount, baselineWorkdayCount);
+  const elapsedWorkdayCount = countWorkdays(schedule, baselineDay, todayDay - 1);
 
   const paceStartDay = toDayNumber(
     getEarlierDate(project.baselineDate, ledger.firstEntryDate ?? project.baselineDate),
@@ -175,6 +186,8 @@ export function computePlanFromLedger(
       pace.amount === 0 ? null : findForecastDate(schedule, today, firstLaterDay, workdaysNeeded),
     isForecastEarly,
     isPaceTooSlow: !isForecastEarly && workdaysNeeded > laterWorkdayCount,
+    isOnBaseline:
+      (baselineAmount - remaining) * baselineWorkdayCount >= baselineAmount * elapsedWorkdayCount,
     catchUpExtra: Math.max(0, requiredPace - baselinePace),
     capExcess: project.dailyCap === null ? 0 : Math.max(0, requiredPace - project.dailyCap),
   };

@@ -1,6 +1,7 @@
 import {
   type AppData,
   countEntries,
+  listActiveProjects,
   type Moment,
   replaceProject,
   type TrackedProject,
@@ -87,7 +88,7 @@ export function createEntryActions(core: StoreCore) {
     moment: Moment,
     draft: EntryDraft,
   ): Result<Change<AdditionOutcome>> {
-    const { id: projectId, unit } = tracked.project;
+    const { id: projectId, name, unit } = tracked.project;
     const previousPlan = getPlan(tracked, moment.today);
     const requested = { id: createId(), projectId, ...draft, createdAt: moment.timestamp };
     const addition = addEntry(tracked, requested, moment.today);
@@ -98,10 +99,11 @@ export function createEntryActions(core: StoreCore) {
     const change = createEntryChange(data, addition.value.tracked, moment);
     if (!change.ok) return change;
     const amount = `${formatSignedNumber(entry.amount)} ${unit}`;
+    const label = listActiveProjects(data).length > 1 ? `${amount} · ${name}` : amount;
     return createSuccess({
       ...change.value,
       entry,
-      message: entry.amount < draft.amount ? `${amount}: that was all that was left` : amount,
+      message: entry.amount < draft.amount ? `${label}: that was all that was left` : label,
       hasMetTarget: previousPlan.remainingToday > 0 && change.value.plan.remainingToday === 0,
     });
   }

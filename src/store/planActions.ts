@@ -8,7 +8,7 @@ import { shareDaysOffWithOthers, updateProjects } from '../domain/projects';
 import { applyRecoveryChange, type RecoveryChange } from '../domain/recovery';
 import { createFailure, createSuccess, type Result } from '../domain/result';
 import type { Project } from '../domain/schemas';
-import { describeRefusedProjects } from '../utils/daysOffText';
+import { describeSharedDaysOff } from '../utils/daysOffText';
 import { describePaceChange } from '../utils/planText';
 import { createUndoAction } from './projectUndo';
 import type { StoreCore } from './storeCore';
@@ -25,13 +25,13 @@ export function createPlanActions(core: StoreCore) {
       const project = createProject(tracked, today);
       // There is no form here, so the failure drops its field and is shown as a toast.
       if (!project.ok) return createFailure(project.message);
-      const { changed, refused } = shareDaysOffWithOthers(data, projectId, sharedOffDates, today);
+      const shared = shareDaysOffWithOthers(data, projectId, sharedOffDates, today);
       const nextPlan = getPlan({ ...tracked, project: project.value }, today);
       const paceChange = describePaceChange(getPlan(tracked, today), nextPlan, project.value.unit);
       return createSuccess({
-        data: updateProjects(data, [project.value, ...changed], timestamp),
+        data: updateProjects(data, [project.value, ...shared.changed], timestamp),
         previousData: data,
-        detail: describeRefusedProjects(refused) ?? paceChange,
+        detail: [paceChange, describeSharedDaysOff(shared)].filter(Boolean).join('. '),
       });
     });
     if (result.ok) {

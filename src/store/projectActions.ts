@@ -1,4 +1,5 @@
 import { type AppData, findProject, type Moment } from '../domain/appData';
+import type { SharedDaysOff } from '../domain/daysOff';
 import { formatNumber } from '../domain/format';
 import { MAX_PROJECT_COUNT } from '../domain/limits';
 import { parseProjectForm, type ProjectFormValues } from '../domain/projectForm';
@@ -11,7 +12,7 @@ import {
 } from '../domain/projects';
 import { createFailure, createSuccess, type Result } from '../domain/result';
 import type { Project } from '../domain/schemas';
-import { describeRefusedProjects } from '../utils/daysOffText';
+import { describeSharedDaysOff } from '../utils/daysOffText';
 import type { DeviceSync } from './deviceSync';
 import { createUndoAction } from './projectUndo';
 import { type Change, MISSING_PROJECT_MESSAGE, type StoreCore } from './storeCore';
@@ -21,8 +22,7 @@ const STATUS_MESSAGES = { active: 'restored', completed: 'completed', archived: 
 interface ProjectSave {
   project: Project;
   previousData: AppData;
-  /** Other projects that could not take the shared days off. */
-  refused: Project[];
+  shared: SharedDaysOff;
 }
 
 export function createProjectActions(core: StoreCore, deviceSync: DeviceSync) {
@@ -50,14 +50,13 @@ export function createProjectActions(core: StoreCore, deviceSync: DeviceSync) {
       ? { ...data.settings, notificationsEnabled: true }
       : data.settings;
     const sharedDates = values.sharedOffDates.filter((date) => project.offDates.includes(date));
-    const { changed, refused } = shareDaysOffWithOthers(
-      data,
-      project.id,
-      sharedDates,
-      moment.today,
+    const shared = shareDaysOffWithOthers(data, project.id, sharedDates, moment.today);
+    const nextData = updateProjects(
+      { ...data, settings },
+      [...shared.changed, project],
+      moment.timestamp,
     );
-    const nextData = updateProjects({ ...data, settings }, [...changed, project], moment.timestamp);
-    return createSuccess({ data: nextData, project, previousData: data, refused });
+    return createSuccess({ data: nextData, project, previousData: data, shared });
   }
 
   /** If the saved reminder cannot be scheduled, puts the reminder setting back and keeps the rest. */
@@ -86,7 +85,7 @@ export function createProjectActions(core: StoreCore, deviceSync: DeviceSync) {
         createSave(values, projectId, data, moment),
       );
       if (!result.ok) return result;
-      const detail = describeRefusedProjects(result.value.refused);
+      const detail = describeSharedDaysOff(result.value.shared);
       core.showToast({ tone: 'success', message: 'Project saved', detail });
       void revertUnscheduledReminder(result.value);
       return createSuccess(result.value.project);

@@ -1,8 +1,12 @@
-import type { Project } from '../domain/schemas';
+import type { SharedDaysOff } from '../domain/daysOff';
+import { formatCount } from '../domain/format';
 
-/** Names the projects that shared days off leave out; undefined when there are none. */
-export function describeRefusedProjects(refused: readonly Project[]): string | undefined {
-  if (refused.length === 0) return undefined;
+/** What shared days off do to the other projects; undefined when they touch none. */
+export function describeSharedDaysOff({ changed, refused }: SharedDaysOff): string | undefined {
   const names = refused.map(({ name }) => name).join(', ');
-  return `Not for ${names}: too few workdays would be left.`;
+  const sentences = [
+    changed.length > 0 && `Changes ${formatCount(changed.length, 'other project')}.`,
+    refused.length > 0 && `Not for ${names}: too few workdays would be left.`,
+  ];
+  return sentences.filter(Boolean).join(' ') || undefined;
 }

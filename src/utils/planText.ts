@@ -6,7 +6,7 @@ import {
   formatDaysLeft,
   formatNumber,
 } from '../domain/format';
-import type { Plan } from '../domain/plan';
+import { isRecovering, type Plan } from '../domain/plan';
 import type { Project } from '../domain/schemas';
 
 // The sentences that explain a plan. Cards, toasts and reminders share them.
@@ -47,6 +47,7 @@ function describeNextTarget(project: Project, plan: Plan, today: CalendarDate): 
 /** Where a change leaves the day, with the new daily target. */
 export function describeOutcome(project: Project, plan: Plan, today: CalendarDate): string {
   if (plan.remaining === 0) return 'Nothing is left to do.';
+  if (plan.risk === 'overdue') return `${formatAmount(plan.remaining, project.unit)} left.`;
   if (plan.remainingToday > 0) {
     const target = formatAmount(plan.todayTarget, project.unit);
     return `${formatNumber(plan.remainingToday)} to go today. Daily target: ${target}.`;
@@ -83,8 +84,9 @@ export function describeRisk(project: Project, plan: Plan, today: CalendarDate):
   if (plan.workdaysLeft === 1 && plan.remainingToday > 0)
     return 'Last workday: today’s target is all that is left.';
   if (plan.catchUpExtra > 0) {
-    return `Do ${formatNumber(plan.catchUpExtra)} extra a day to get back on plan.`;
+    return `Do ${formatNumber(plan.catchUpExtra)} extra a day to get back on plan. The target includes it.`;
   }
+  if (isRecovering(plan)) return 'You are on plan. Earlier days still lower your average.';
   if (plan.isPaceTooSlow) {
     return plan.actualPace
       ? `You average ${formatNumber(plan.actualPace)} a day. It takes ${requiredPace}.`
@@ -104,7 +106,8 @@ export function describeForecast(plan: Plan, today: CalendarDate): string {
   }
   if (plan.forecastDate === null) return 'Forecast at this pace: Beyond 3 years.';
 
-  const finish = `At this pace you finish ${formatDate(plan.forecastDate, 'short', today)}`;
+  const pace = isRecovering(plan) ? 'your 7-day average' : 'this pace';
+  const finish = `At ${pace} you finish ${formatDate(plan.forecastDate, 'short', today)}`;
   if (plan.risk === 'overdue') return `${finish}.`;
   const delay = countDaysBetween(plan.effectiveDeadline, plan.forecastDate);
   if (delay === 0) return `${finish}, right on plan.`;
@@ -114,9 +117,19 @@ export function describeForecast(plan: Plan, today: CalendarDate): string {
 /** `13 → 10 problems a day`, or `Still 10 problems a day`. */
 export function describePaceChange(before: Plan, after: Plan, unit: string): string {
   const pace = `${formatAmount(after.requiredPace, unit)} a day`;
+  // An overdue project has no daily amount to compare with.
+  if (before.risk === 'overdue') return pace;
   return before.requiredPace === after.requiredPace
     ? `Still ${pace}`
     : `${formatNumber(before.requiredPace)} → ${pace}`;
+}
+
+/** `16 days left` or `Due Apr 9`; null when `describeDay` says it all. */
+export function describeTimeLeft(project: Project, plan: Plan, today: CalendarDate): string | null {
+  if (plan.dayState === 'finished' || plan.dayState === 'overdue') return null;
+  return plan.dayState === 'notStarted'
+    ? `Due ${formatDate(project.deadline, 'short', today)}`
+    : formatDaysLeft(plan.daysLeft);
 }
 
 /** True when today is told as an amount against a target, and not by `describeDay`'s words. */

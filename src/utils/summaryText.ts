@@ -5,10 +5,11 @@ import { summarizeProject } from '../domain/projectSummary';
 
 /** `Finished Jan 14, 1 day before the deadline.`, or the deadline of an unfinished project. */
 export function describeFinish(tracked: TrackedProject, today: CalendarDate): string {
-  const { finishDate, daysEarly } = summarizeProject(tracked);
+  const { done, finishDate, daysEarly } = summarizeProject(tracked);
   if (finishDate === null || daysEarly === null) {
     return `Set aside, with a deadline of ${formatDate(tracked.project.deadline, 'short', today)}.`;
   }
   const distance = `${formatCount(Math.abs(daysEarly), 'day')} ${daysEarly > 0 ? 'before' : 'after'}`;
-  return `Finished ${formatDate(finishDate, 'short', today)}, ${daysEarly === 0 ? 'right on' : distance} the deadline.`;
+  const verb = done === tracked.project.totalAmount ? 'Finished' : 'Closed';
+  return `${verb} ${formatDate(finishDate, 'short', today)}, ${daysEarly === 0 ? 'right on' : distance} the deadline.`;
 }

@@ -1,8 +1,7 @@
 import { useAppState, useToday } from '../../contexts/StoreContext';
 import type { CalendarDate } from '../../domain/calendar';
-import { formatCount } from '../../domain/format';
 import { shareDaysOffWithOthers } from '../../domain/projects';
-import { describeRefusedProjects } from '../../utils/daysOffText';
+import { describeSharedDaysOff } from '../../utils/daysOffText';
 import { SwitchRow } from '../SwitchRow';
 
 interface ShareDaysOffRowProps {
@@ -22,16 +21,12 @@ export function ShareDaysOffRow({ projectId, dates, value, onChange }: ShareDays
   );
   if (!hasOthers) return null;
 
-  const { changed, refused } = shareDaysOffWithOthers(data, projectId, dates, today);
-  const effects = [
-    changed.length > 0 && `Changes ${formatCount(changed.length, 'other project')}.`,
-    describeRefusedProjects(refused),
-  ].filter(Boolean);
+  const effect = describeSharedDaysOff(shareDaysOffWithOthers(data, projectId, dates, today));
   const hint = dates.length > 0 ? 'No other project is affected.' : 'Enter a holiday once.';
   return (
     <SwitchRow
       title="Add to all active projects"
-      subtitle={effects.length > 0 ? effects.join(' ') : hint}
+      subtitle={effect ?? hint}
       value={value}
       onChange={onChange}
     />

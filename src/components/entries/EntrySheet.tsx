@@ -60,10 +60,12 @@ export function EntrySheet({ projectId, entry, initialDraft = {} }: EntrySheetPr
 
   function describePreview(): string {
     if (!preview) return MODE_HINTS[values.mode];
+    const { amount } = preview.draft;
+    if (values.mode === 'set' && amount < 0 && !entry) {
+      return `That takes back ${formatNumber(-amount)}. If an earlier entry was a typo, correct it in History first.`;
+    }
     const outcome = describeOutcome(project, getPlan(preview.tracked, today), today);
-    return values.mode === 'set'
-      ? `That is ${formatSignedNumber(preview.draft.amount)}. ${outcome}`
-      : outcome;
+    return values.mode === 'set' ? `That is ${formatSignedNumber(amount)}. ${outcome}` : outcome;
   }
 
   async function deleteAndClose(deletedEntry: ProgressEntry) {

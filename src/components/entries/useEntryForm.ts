@@ -26,7 +26,7 @@ export function useEntryForm({ tracked, entry, initialDraft, onSaved }: EntryFor
   const { logEntry, editEntry, rememberEntryMode } = useActions();
   const today = useToday();
   const form = useForm<EntryFormValues>({
-    defaultValues: createEntryFormValues(entry ?? initialDraft, tracked.project.entryMode, today),
+    defaultValues: createEntryFormValues(tracked, entry ?? initialDraft, today),
   });
   const values = useWatch({
     control: form.control,

@@ -84,7 +84,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
               </View>
             </OverlayLayerContext>
           ))}
-          {isOpen && <ToastHost position={{ top: insets.top + SPACE.sm }} />}
+          {isOpen && <ToastHost top={insets.top + SPACE.sm} />}
         </GestureHandlerRootView>
       </Modal>
     </OverlayControlsContext>

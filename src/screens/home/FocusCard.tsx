@@ -10,14 +10,14 @@ import { ProjectLinkCard } from '../../components/ProjectLinkCard';
 import { TodayRing } from '../../components/TodayRing';
 import { RISK_LABELS } from '../../constants/riskLabels';
 import { useToday } from '../../contexts/StoreContext';
-import { formatDaysLeft, formatNumber } from '../../domain/format';
+import { formatNumber } from '../../domain/format';
 import type { Plan } from '../../domain/plan';
 import { getPlan } from '../../domain/projectPlans';
 import type { Project } from '../../domain/schemas';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTrackedProject } from '../../hooks/useTrackedProject';
 import { SPACE } from '../../styles/tokens';
-import { describeAdvice, describeDay, isWorkingDay } from '../../utils/planText';
+import { describeAdvice, describeDay, describeTimeLeft, isWorkingDay } from '../../utils/planText';
 import { NextStepButton } from './NextStepButton';
 
 export const FocusCard = memo(function FocusCard({ projectId }: { projectId: string }) {
@@ -29,6 +29,7 @@ export const FocusCard = memo(function FocusCard({ projectId }: { projectId: str
 
   const { project } = tracked;
   const plan = getPlan(tracked, today);
+  const timeLeft = describeTimeLeft(project, plan, today);
   const advice = (
     <AppText variant="small" color="secondaryText">
       {describeAdvice(project, plan, today)}
@@ -63,7 +64,7 @@ export const FocusCard = memo(function FocusCard({ projectId }: { projectId: str
           <ProgressBar fraction={plan.done / project.totalAmount} />
           <AppText variant="caption" color="secondaryText">
             {`${formatNumber(plan.done)} of ${formatNumber(project.totalAmount)}`}
-            {plan.dayState !== 'overdue' && ` · ${formatDaysLeft(plan.daysLeft)}`}
+            {timeLeft && ` · ${timeLeft}`}
           </AppText>
         </View>
       </View>

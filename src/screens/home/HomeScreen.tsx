@@ -30,6 +30,7 @@ export function HomeScreen() {
     <Screen
       header={<TodayHeader />}
       statusBarStyle={scheme === 'dark' ? 'light' : 'dark'}
+      isToastOverHeader
       toastInset={isEmpty ? 0 : ADD_BUTTON_SIZE + SPACE.md}
     >
       {isEmpty ? (

@@ -1,18 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { Button, type ButtonProps } from '../../components/Button';
 import { useActions } from '../../contexts/StoreContext';
 import type { Plan } from '../../domain/plan';
 import type { Project } from '../../domain/schemas';
+import { useNewDeadlineSheet } from '../../hooks/useNewDeadlineSheet';
 
 interface NextStepButtonProps extends Pick<ButtonProps, 'style'> {
   project: Project;
   plan: Plan;
 }
 
-/** Completes a finished project, or opens an overdue one. It is absent for any other. */
+/** Completes a finished project, or gives an overdue one a new deadline. */
 export function NextStepButton({ project: { id, name }, plan, style }: NextStepButtonProps) {
-  const navigation = useNavigation();
+  const openDeadlineSheet = useNewDeadlineSheet(id);
   const { setProjectStatus } = useActions();
   if (plan.risk === 'done') {
     return (
@@ -36,7 +35,7 @@ export function NextStepButton({ project: { id, name }, plan, style }: NextStepB
       tone="danger"
       size="small"
       style={style}
-      onPress={() => navigation.navigate('ProjectDetail', { projectId: id })}
+      onPress={openDeadlineSheet}
     />
   );
 }

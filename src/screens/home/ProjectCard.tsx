@@ -8,12 +8,18 @@ import { Icon } from '../../components/Icon';
 import { ProjectLinkCard } from '../../components/ProjectLinkCard';
 import { RISK_LABELS } from '../../constants/riskLabels';
 import { useToday } from '../../contexts/StoreContext';
-import { formatDaysLeft, formatNumber } from '../../domain/format';
+import { formatNumber } from '../../domain/format';
 import { getPlan } from '../../domain/projectPlans';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTrackedProject } from '../../hooks/useTrackedProject';
 import { SPACE } from '../../styles/tokens';
-import { describeAdvice, describeDay, describeProgress, isWorkingDay } from '../../utils/planText';
+import {
+  describeAdvice,
+  describeDay,
+  describeProgress,
+  describeTimeLeft,
+  isWorkingDay,
+} from '../../utils/planText';
 import { NextStepButton } from './NextStepButton';
 import { PriorityBars } from './PriorityBars';
 
@@ -59,9 +65,8 @@ export const ProjectCard = memo(function ProjectCard({ projectId }: { projectId:
             )}
           </View>
           <AppText variant="caption" color="secondaryText">
-            {plan.dayState === 'overdue'
-              ? describeProgress(project, plan.done)
-              : `${isWorkingDay(plan) && plan.daysLeft > 0 ? 'Today · ' : ''}${formatDaysLeft(plan.daysLeft)}`}
+            {isWorkingDay(plan) && plan.daysLeft > 0 && 'for today · '}
+            {describeTimeLeft(project, plan, today) ?? describeProgress(project, plan.done)}
           </AppText>
         </View>
         <QuickLogButtons project={project} plan={plan} isCompact />

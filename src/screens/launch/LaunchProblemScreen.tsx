@@ -82,7 +82,7 @@ export function LaunchProblemScreen({ problem, automaticBackup }: LaunchProblemS
           </>
         )}
       </EmptyState>
-      {!isOverlayOpen && <ToastHost position={{ top: insets.top + SPACE.sm }} />}
+      {!isOverlayOpen && <ToastHost top={insets.top + SPACE.sm} />}
     </StandaloneScreen>
   );
 }

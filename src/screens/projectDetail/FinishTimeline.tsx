@@ -19,7 +19,7 @@ interface Milestone {
   lineColor: ColorName;
 }
 
-/** Today, the finish date and the forecast in date order. An early estimate is left out. */
+/** Today, the finish date and the start or forecast, in date order. An early estimate is left out. */
 function listMilestones(project: Project, plan: Plan, today: CalendarDate): Milestone[] {
   const isOverdue = plan.risk === 'overdue';
   const milestones: Milestone[] = [
@@ -28,7 +28,14 @@ function listMilestones(project: Project, plan: Plan, today: CalendarDate): Mile
       ? { label: 'Deadline', date: project.deadline, color: 'danger', lineColor: 'accent' }
       : { label: 'Finish by', date: plan.effectiveDeadline, color: 'accent', lineColor: 'accent' },
   ];
-  if (plan.forecastDate !== null && !plan.isForecastEarly) {
+  if (plan.dayState === 'notStarted') {
+    milestones.push({
+      label: 'Start',
+      date: project.startDate,
+      color: 'accent',
+      lineColor: 'border',
+    });
+  } else if (plan.forecastDate !== null && !plan.isForecastEarly) {
     const isLate = isOverdue || plan.forecastDate > plan.effectiveDeadline;
     milestones.push({
       label: 'Forecast',

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
 import { ListCard } from '../../components/ListCard';
@@ -16,6 +18,7 @@ import {
   formatNumber,
   formatWeekday,
 } from '../../domain/format';
+import { isRecovering } from '../../domain/plan';
 import { getPlan } from '../../domain/projectPlans';
 import {
   listRecoveryOptions,
@@ -23,6 +26,8 @@ import {
   type RecoveryOption,
 } from '../../domain/recovery';
 import { useExclusiveCallback } from '../../hooks/useExclusiveCallback';
+import { useNewDeadlineSheet } from '../../hooks/useNewDeadlineSheet';
+import { SPACE } from '../../styles/tokens';
 
 const CHANGE_ICONS: Record<RecoveryChange['kind'], IconName> = {
   useBuffer: 'shield',
@@ -62,6 +67,8 @@ export function RecoverySection({ tracked }: { tracked: TrackedProject }) {
   const plan = getPlan(tracked, today);
   const options = listRecoveryOptions(tracked, today);
   const isOverdue = plan.risk === 'overdue';
+  const dailyAmount = `${formatAmount(plan.requiredPace, unit)} a day`;
+  const openDeadlineSheet = useNewDeadlineSheet(projectId);
   const applyChange = useExclusiveCallback((change: RecoveryChange) =>
     applyRecovery(projectId, change),
   );
@@ -69,6 +76,13 @@ export function RecoverySection({ tracked }: { tracked: TrackedProject }) {
   return (
     <Section icon="life-buoy" title="Ways to catch up">
       <ListCard>
+        {isRecovering(plan) && (
+          <ListRow
+            icon="check"
+            title={`Keep to ${dailyAmount}`}
+            subtitle="Nothing has to change. “At risk” clears as your average catches up."
+          />
+        )}
         {options.map((option) => {
           const title = describeOption(option, today);
           return (
@@ -87,19 +101,27 @@ export function RecoverySection({ tracked }: { tracked: TrackedProject }) {
             </ListRow>
           );
         })}
-        {(isOverdue || options.length === 0) && (
+        {isOverdue && (
+          <LinkRow icon="calendar" title="Choose your own deadline" onPress={openDeadlineSheet} />
+        )}
+        {!isOverdue && options.length === 0 && (
           <LinkRow
             icon="edit-2"
-            title={isOverdue ? 'Choose your own deadline' : 'Edit the plan'}
-            subtitle={
-              isOverdue
-                ? undefined
-                : `Or keep it and do ${formatAmount(plan.requiredPace, unit)} a day.`
-            }
+            title="Edit the plan"
+            subtitle={`Or keep it and do ${dailyAmount}.`}
             onPress={() => navigation.navigate('ProjectEdit', { mode: 'edit', projectId })}
           />
+        )}
+        {options.some((option) => isRecovering(option.plan)) && (
+          <AppText variant="caption" color="secondaryText" style={styles.footnote}>
+            “At risk” clears after a few days of meeting the new target.
+          </AppText>
         )}
       </ListCard>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  footnote: { paddingVertical: SPACE.sm },
+});

@@ -17,11 +17,13 @@ export function ScheduleSection({ projectId }: { projectId: string | null }) {
   const startDate = useWatch<ProjectFormValues, 'startDate'>({ name: 'startDate' });
   const range = getEnterableRange(today);
   const firstDeadline = getLaterDate(startDate, projectId === null ? addDays(today, 1) : today);
+  const firstDay = getLaterDate(startDate, today);
+  const prefix = startDate > today ? 'After' : 'In';
   const shortcuts = [
-    { label: 'In a week', date: addDays(today, 7) },
-    { label: 'In a month', date: addMonths(today, 1) },
-    { label: 'In 3 months', date: addMonths(today, 3) },
-  ].filter(({ date }) => date >= firstDeadline);
+    { label: `${prefix} a week`, date: addDays(firstDay, 7) },
+    { label: `${prefix} a month`, date: addMonths(firstDay, 1) },
+    { label: `${prefix} 3 months`, date: addMonths(firstDay, 3) },
+  ];
 
   return (
     <Section icon="calendar" title="Schedule">

@@ -45,6 +45,15 @@ describe('a new entry', () => {
     expect(getTopLayer().getByRole('radio', { name: 'Set progress' })).toBeChecked();
   });
 
+  it('shows the position that was typed when the newest entry is edited', async () => {
+    await renderDetail([
+      buildTrackedProject({ entryMode: 'set' }, [{ amount: 4 }, { amount: 14 }]),
+    ]);
+    fireEvent.press(getEntryRow());
+    await advanceTime();
+    expect(getTopLayer().getByLabelText('Amount')).toHaveDisplayValue('18');
+  });
+
   it.each([
     ['60 000', 60_000],
     ['60,000', 60_000],
