@@ -10,6 +10,9 @@ import {
 import { type ColorScheme, openScenario, setColorScheme } from './support/preview';
 import { test } from './support/sharedPage';
 
+/** Scripted presses make the browser draw a keyboard focus ring, which a phone does not. */
+const NO_FOCUS_RING = '* { outline: none !important; }';
+
 const VARIANTS: { name: string; device: Device; colorSchemes: ColorScheme[] }[] = [
   { name: '390x844', device: PHONE, colorSchemes: ['light', 'dark'] },
   { name: '320x568', device: SMALL_PHONE, colorSchemes: ['light', 'dark'] },
@@ -24,7 +27,10 @@ for (const { name: variantName, device, colorSchemes } of VARIANTS) {
       await openScenario(page, name, device);
       for (const colorScheme of colorSchemes) {
         await setColorScheme(page, colorScheme);
-        await page.screenshot({ path: `screenshots/${variantName}-${colorScheme}/${name}.png` });
+        await page.screenshot({
+          path: `screenshots/${variantName}-${colorScheme}/${name}.png`,
+          style: NO_FOCUS_RING,
+        });
       }
     });
   }

@@ -2,7 +2,7 @@ import { createScenario, type ProjectFactory } from './createScenario';
 import * as extremes from './extremeProjects';
 import * as samples from './sampleProjects';
 import * as states from './stateProjects';
-import { expectText, OPEN_DETAIL, scrollToHeading } from './steps';
+import { expectText, OPEN_DETAIL, pressControl, scrollToHeading } from './steps';
 import type { Scenario } from './types';
 
 /** @param heading The section to scroll to. */
@@ -63,6 +63,12 @@ export const DETAIL_SCENARIOS: Record<string, Scenario> = {
   'recovery-accept': createRecoveryScenario(states.createLateStartProject, 'Accept 13 a day'),
   'recovery-overdue': createRecoveryScenario(states.createOverdueProject, 'your own deadline'),
   'recovery-no-option': createRecoveryScenario(states.createStalledProject, 'Edit the plan'),
+  'recovery-on-plan': createRecoveryScenario(states.createRecoveringProject, 'Keep to 12'),
+  'recovery-deadline-sheet': createScenario(
+    [states.createOverdueProject],
+    pressControl(/^Set a new deadline/),
+    expectText('New deadline'),
+  ),
   'recovery-extreme': createRecoveryScenario(extremes.createExtremeProject, 'Move deadline'),
 
   charts: createChartScenario(samples.createThesis),

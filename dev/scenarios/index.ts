@@ -4,6 +4,7 @@ import { EDIT_SCENARIOS } from './edit';
 import { ENTRY_SCENARIOS } from './entry';
 import { HOME_SCENARIOS } from './home';
 import { LAUNCH_SCENARIOS } from './launch';
+import { LIMIT_SCENARIOS } from './limits';
 import { HISTORY_SCENARIOS, INACTIVE_LIST_SCENARIOS } from './lists';
 import { SETTINGS_SCENARIOS } from './settings';
 import { TOAST_SCENARIOS } from './toasts';
@@ -21,4 +22,5 @@ export const SCENARIOS: Record<string, Scenario> = {
   ...SETTINGS_SCENARIOS,
   ...LAUNCH_SCENARIOS,
   ...TOAST_SCENARIOS,
+  ...LIMIT_SCENARIOS,
 };

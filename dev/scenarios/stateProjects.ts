@@ -31,6 +31,14 @@ export function createAheadProject() {
   return buildEssay({ deadline: '2027-01-20' }, { [MONDAY]: 9, [TUESDAY]: 11 });
 }
 
+/** Re-planned yesterday after a slow week, and meeting the new target. */
+export function createRecoveringProject() {
+  return buildEssay(
+    { totalAmount: 124, startDate: '2027-01-04', baselineDate: TUESDAY, deadline: '2027-01-21' },
+    { '2027-01-04': 4, [TUESDAY]: 12, [WEDNESDAY]: 12 },
+  );
+}
+
 export function createDayOffProject() {
   return buildEssay({ offDates: [WEDNESDAY] }, { [MONDAY]: 13, [TUESDAY]: 13 });
 }

@@ -16,6 +16,8 @@ const TONE_ICONS: Record<Toast['tone'], IconName> = {
   info: 'info',
   error: 'alert-triangle',
 };
+/** At the top, a toast covers all the lines of Home's header, and not half of one. */
+const TOP_MIN_HEIGHT = 72;
 const MAX_FONT_SCALE = 1.4;
 
 interface ToastHostProps {
@@ -35,7 +37,7 @@ export function ToastHost({ top, bottom, isAtTop = true }: ToastHostProps) {
   return (
     <Animated.View
       entering={FadeIn.duration(150)}
-      style={[styles.host, shown.isAtTop ? { top } : { bottom }]}
+      style={[styles.host, shown.isAtTop ? { top, minHeight: TOP_MIN_HEIGHT } : { bottom }]}
     >
       <ToastBar toast={toast} />
     </Animated.View>
@@ -88,6 +90,7 @@ function ToastBar({ toast }: { toast: Toast }) {
 const styles = StyleSheet.create({
   host: { position: 'absolute', start: SPACE.lg, end: SPACE.lg },
   bar: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

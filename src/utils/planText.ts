@@ -84,7 +84,7 @@ export function describeRisk(project: Project, plan: Plan, today: CalendarDate):
   if (plan.workdaysLeft === 1 && plan.remainingToday > 0)
     return 'Last workday: today’s target is all that is left.';
   if (plan.catchUpExtra > 0) {
-    return `Do ${formatNumber(plan.catchUpExtra)} extra a day to get back on plan. The target includes it.`;
+    return `The target includes ${formatNumber(plan.catchUpExtra)} extra a day to catch up.`;
   }
   if (isRecovering(plan)) return 'You are on plan. Earlier days still lower your average.';
   if (plan.isPaceTooSlow) {

@@ -7,7 +7,7 @@ import { useActions, useServices } from '../../contexts/StoreContext';
 import { useAppTheme } from '../../contexts/ThemeContext';
 import { formatSignedNumber, formatTime } from '../../domain/format';
 import type { ProgressEntry } from '../../domain/schemas';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useLayoutSize';
 import { TONE_COLORS } from '../../styles/palette';
 import { COMPACT_FONT_SCALE, RADIUS, SPACE } from '../../styles/tokens';
 import { toLocalDate } from '../../utils/localTime';

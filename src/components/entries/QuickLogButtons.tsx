@@ -6,7 +6,7 @@ import { formatAmount, formatSignedNumber } from '../../domain/format';
 import type { Plan } from '../../domain/plan';
 import type { Project } from '../../domain/schemas';
 import { useCompletionOffer } from '../../hooks/useCompletionOffer';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useLayoutSize';
 import { SPACE } from '../../styles/tokens';
 import { Button } from '../Button';
 import { EntrySheet } from './EntrySheet';

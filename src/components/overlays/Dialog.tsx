@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayLayer } from '../../contexts/OverlayContext';
 import { useAppTheme } from '../../contexts/ThemeContext';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useLayoutSize';
 import type { Tone } from '../../styles/palette';
 import { RADIUS, SPACE } from '../../styles/tokens';
 import { AppText } from '../AppText';

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { RiskBadge } from '../../components/Badge';
@@ -14,7 +14,7 @@ import { formatNumber } from '../../domain/format';
 import type { Plan } from '../../domain/plan';
 import { getPlan } from '../../domain/projectPlans';
 import type { Project } from '../../domain/schemas';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText, useIsNarrow } from '../../hooks/useLayoutSize';
 import { useTrackedProject } from '../../hooks/useTrackedProject';
 import { SPACE } from '../../styles/tokens';
 import { describeAdvice, describeDay, describeTimeLeft, isWorkingDay } from '../../utils/planText';
@@ -24,7 +24,7 @@ export const FocusCard = memo(function FocusCard({ projectId }: { projectId: str
   const tracked = useTrackedProject(projectId);
   const today = useToday();
   const isLargeText = useIsLargeText();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   if (!tracked) return null;
 
   const { project } = tracked;
@@ -58,7 +58,7 @@ export const FocusCard = memo(function FocusCard({ projectId }: { projectId: str
       }
     >
       <View style={isLargeText ? styles.stackedBody : styles.body}>
-        <TodayRing plan={plan} size={width < 360 && !isLargeText ? 108 : 128} />
+        <TodayRing plan={plan} size={isNarrow && !isLargeText ? 108 : 128} />
         <View style={isLargeText ? styles.stackedFigures : styles.figures}>
           <DayFigures project={project} plan={plan} />
           <ProgressBar fraction={plan.done / project.totalAmount} />

@@ -10,7 +10,7 @@ import { RISK_LABELS } from '../../constants/riskLabels';
 import { useToday } from '../../contexts/StoreContext';
 import { formatNumber } from '../../domain/format';
 import { getPlan } from '../../domain/projectPlans';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText, useIsNarrow } from '../../hooks/useLayoutSize';
 import { useTrackedProject } from '../../hooks/useTrackedProject';
 import { SPACE } from '../../styles/tokens';
 import {
@@ -27,6 +27,7 @@ export const ProjectCard = memo(function ProjectCard({ projectId }: { projectId:
   const tracked = useTrackedProject(projectId);
   const today = useToday();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   if (!tracked) return null;
 
   const { project } = tracked;
@@ -49,8 +50,8 @@ export const ProjectCard = memo(function ProjectCard({ projectId }: { projectId:
         </View>
       }
     >
-      <View style={isLargeText ? styles.stackedBody : styles.body}>
-        <View accessible style={!isLargeText && styles.figures}>
+      <View style={isNarrow ? styles.stackedBody : styles.body}>
+        <View accessible style={!isNarrow && styles.figures}>
           <View style={styles.today}>
             {isWorkingDay(plan) ? (
               <AppText>
@@ -104,7 +105,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   body: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm, marginTop: -SPACE.sm },
-  stackedBody: { gap: SPACE.sm },
+  stackedBody: { gap: SPACE.sm, marginTop: -SPACE.sm },
   figures: { flex: 1, justifyContent: 'center', minHeight: 44 },
   today: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });

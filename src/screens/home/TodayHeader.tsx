@@ -12,7 +12,7 @@ import { useAppTheme } from '../../contexts/ThemeContext';
 import { listActiveProjects } from '../../domain/appData';
 import { formatDate, formatNumber } from '../../domain/format';
 import { countDayProgress } from '../../domain/projects';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useLayoutSize';
 import { COMPACT_FONT_SCALE, RADIUS, SPACE } from '../../styles/tokens';
 
 export function TodayHeader() {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { formatNumber } from '../../domain/format';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText, useIsNarrow } from '../../hooks/useLayoutSize';
 import { SPACE } from '../../styles/tokens';
 
 export interface Figure {
@@ -19,13 +19,15 @@ export function createPaceFigure(
   return pace === null ? { label, value: '–' } : { label, value: format(pace), suffix: 'a day' };
 }
 
-/** A longer value, such as `100,000`, does not fit a third of a small phone. */
-const MAX_NARROW_VALUE_LENGTH = 6;
+/** A longer value, such as `60,000`, leaves no room for its unit in a third of the card. */
+const MAX_NARROW_VALUE_LENGTH = 5;
 
 export function FigureGrid({ figures }: { figures: readonly Figure[] }) {
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const hasLongValue = figures.some(({ value }) => value.length > MAX_NARROW_VALUE_LENGTH);
-  const columnCount = 3 - Number(isLargeText) - Number(hasLongValue);
+  const maxColumnCount = isNarrow || hasLongValue ? 2 : 3;
+  const columnCount = isLargeText && hasLongValue ? 1 : maxColumnCount;
   return (
     <View style={styles.grid}>
       {figures.map(({ label, value, suffix }) => (

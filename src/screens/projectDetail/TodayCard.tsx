@@ -10,7 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { useActions, useToday } from '../../contexts/StoreContext';
 import type { Plan } from '../../domain/plan';
 import type { Project } from '../../domain/schemas';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useLayoutSize';
 import { SPACE } from '../../styles/tokens';
 import {
   describeAdvice,

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { FieldError } from '../../components/FieldError';
 import { TextField, type TextFieldProps } from '../../components/TextField';
 import type { ProjectFormValues } from '../../domain/projectForm';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useLayoutSize';
 import { SPACE } from '../../styles/tokens';
 import { useProjectField } from './useProjectForm';
 
@@ -39,7 +39,7 @@ interface FieldRowProps extends PropsWithChildren {
   names: readonly (keyof ProjectFormValues)[];
 }
 
-/** Fields of equal width side by side. They wrap on a narrow phone and stack with large text. */
+/** Fields of equal width side by side.  They stack with large text. */
 export function FieldRow({ names, children }: FieldRowProps) {
   const isLargeText = useIsLargeText();
   const { errors } = useFormState<ProjectFormValues>({ name: names });
@@ -47,8 +47,10 @@ export function FieldRow({ names, children }: FieldRowProps) {
   return (
     <View style={styles.field}>
       <View style={styles.row}>
-        {Children.map(children, (child) => (
-          <View style={isLargeText ? styles.fullColumn : styles.column}>{child}</View>
+        {Children.toArray(children).map((child, index) => (
+          <View key={index} style={isLargeText ? styles.fullColumn : styles.column}>
+            {child}
+          </View>
         ))}
       </View>
       {[...messages].map((message) => message && <FieldError key={message} message={message} />)}
@@ -59,6 +61,6 @@ export function FieldRow({ names, children }: FieldRowProps) {
 const styles = StyleSheet.create({
   field: { gap: 6 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, rowGap: SPACE.md },
-  column: { flexGrow: 1, flexBasis: 90, minWidth: 0 },
+  column: { flex: 1 },
   fullColumn: { width: '100%' },
 });
