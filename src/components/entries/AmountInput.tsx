@@ -75,7 +75,7 @@ export function AmountInput({
             selectTextOnFocus
             maxFontSizeMultiplier={1}
             placeholder="0"
-            placeholderTextColor={colors.switchTrack}
+            placeholderTextColor={colors.placeholder}
             cursorColor={colors.accent}
             style={[styles.input, { fontSize, color: colors.text }]}
           />

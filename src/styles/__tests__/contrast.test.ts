@@ -27,6 +27,7 @@ const TEXT_USES: Record<string, readonly TextUse[]> = {
   'fields and segmented controls': [
     { texts: ['text', 'secondaryText'], backgrounds: [['input']] },
     { texts: ['text'], backgrounds: [['raised']] },
+    { texts: ['placeholder'], backgrounds: [['surface']] },
   ],
   headers: [
     { texts: ['onHeader'], backgrounds: [['headerStart'], ['headerEnd']] },
