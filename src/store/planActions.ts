@@ -20,7 +20,7 @@ export function createPlanActions(core: StoreCore) {
     message: string,
     createProject: (tracked: TrackedProject, today: CalendarDate) => Result<Project>,
     sharedOffDates: readonly CalendarDate[] = [],
-  ): Promise<boolean> {
+  ): Promise<Result<unknown>> {
     const result = await core.runProjectChange(projectId, (tracked, data, { today, timestamp }) => {
       const project = createProject(tracked, today);
       // There is no form here, so the failure drops its field and is shown as a toast.
@@ -38,11 +38,11 @@ export function createPlanActions(core: StoreCore) {
       const action = createUndoAction(core, result.value);
       core.showToast({ tone: 'success', message, detail: result.value.detail, action });
     }
-    return result.ok;
+    return result;
   }
 
   return {
-    applyRecovery(projectId: string, change: RecoveryChange): Promise<boolean> {
+    applyRecovery(projectId: string, change: RecoveryChange): Promise<Result<unknown>> {
       return changePlan(projectId, 'Plan updated', (tracked, today) => {
         const project = applyRecoveryChange(tracked, change, today);
         const failure = findChangeFailure(
@@ -56,7 +56,7 @@ export function createPlanActions(core: StoreCore) {
     },
 
     /** @param isShared Also adds the day off to every other active project that can take it. */
-    takeDayOff(projectId: string, date: CalendarDate, isShared: boolean): Promise<boolean> {
+    takeDayOff(projectId: string, date: CalendarDate, isShared: boolean): Promise<Result<unknown>> {
       return changePlan(
         projectId,
         'Day off added',
@@ -65,7 +65,7 @@ export function createPlanActions(core: StoreCore) {
       );
     },
 
-    cancelDayOff(projectId: string, date: CalendarDate): Promise<boolean> {
+    cancelDayOff(projectId: string, date: CalendarDate): Promise<Result<unknown>> {
       return changePlan(projectId, 'Day off removed', (tracked, today) =>
         removeDayOff(tracked, date, today),
       );

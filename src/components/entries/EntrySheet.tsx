@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useOverlayLayer } from '../../contexts/OverlayContext';
 import { useActions, useToday } from '../../contexts/StoreContext';
 import type { EntryDraft } from '../../domain/entries';
 import { formatNumber, formatSignedNumber } from '../../domain/format';
@@ -8,7 +7,7 @@ import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { getPlan } from '../../domain/projectPlans';
 import { countCharacters, type ProgressEntry } from '../../domain/schemas';
 import { useCompletionOffer } from '../../hooks/useCompletionOffer';
-import { useProjectSnapshot } from '../../hooks/useTrackedProject';
+import { useSheetProject } from '../../hooks/useSheetProject';
 import { COMPACT_FONT_SCALE, SPACE } from '../../styles/tokens';
 import { describeOutcome, describeProgress } from '../../utils/planText';
 import { AppText } from '../AppText';
@@ -41,21 +40,18 @@ interface EntrySheetProps {
 }
 
 export function EntrySheet({ projectId, entry, initialDraft = {} }: EntrySheetProps) {
-  const tracked = useProjectSnapshot(projectId);
+  const { tracked, saveAndClose } = useSheetProject(projectId);
   const { project } = tracked;
   const today = useToday();
   const { deleteEntry } = useActions();
-  const { close } = useOverlayLayer();
 
   const offerCompletion = useCompletionOffer(project);
   const { values, setValue, submit, preview, failure, hasTypedText } = useEntryForm({
     tracked,
     entry: entry ?? null,
     initialDraft,
-    onSaved(result) {
-      close();
-      offerCompletion(result);
-    },
+    saveAndClose,
+    onSaved: offerCompletion,
   });
 
   function describePreview(): string {
@@ -66,10 +62,6 @@ export function EntrySheet({ projectId, entry, initialDraft = {} }: EntrySheetPr
     }
     const outcome = describeOutcome(project, getPlan(preview.tracked, today), today);
     return values.mode === 'set' ? `That is ${formatSignedNumber(amount)}. ${outcome}` : outcome;
-  }
-
-  async function deleteAndClose(deletedEntry: ProgressEntry) {
-    if ((await deleteEntry(deletedEntry)).ok) close();
   }
 
   const progress = describeProgress(project, getPlan(tracked, today).done);
@@ -87,7 +79,7 @@ export function EntrySheet({ projectId, entry, initialDraft = {} }: EntrySheetPr
               icon="trash-2"
               tone="danger"
               size="large"
-              onPress={() => deleteAndClose(entry)}
+              onPress={() => saveAndClose(() => deleteEntry(entry))}
             />
           )}
           <Button label="Save" tone="primary" size="large" style={styles.save} onPress={submit} />

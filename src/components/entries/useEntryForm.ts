@@ -12,16 +12,24 @@ import type { Plan } from '../../domain/plan';
 import type { Result } from '../../domain/result';
 import type { ProgressEntry } from '../../domain/schemas';
 import { useExclusiveCallback } from '../../hooks/useExclusiveCallback';
+import type { SaveAndClose } from '../../hooks/useSheetProject';
 import { toMoment } from '../../utils/localTime';
 
 interface EntryFormOptions {
   tracked: TrackedProject;
   entry: ProgressEntry | null;
   initialDraft: Partial<EntryDraft>;
+  saveAndClose: SaveAndClose;
   onSaved(result: Result<Plan>): void;
 }
 
-export function useEntryForm({ tracked, entry, initialDraft, onSaved }: EntryFormOptions) {
+export function useEntryForm({
+  tracked,
+  entry,
+  initialDraft,
+  saveAndClose,
+  onSaved,
+}: EntryFormOptions) {
   const { clock } = useServices();
   const { logEntry, editEntry, rememberEntryMode } = useActions();
   const today = useToday();
@@ -38,7 +46,9 @@ export function useEntryForm({ tracked, entry, initialDraft, onSaved }: EntryFor
     form.handleSubmit(async () => {
       if (!preview.ok) return;
       const { draft } = preview.value;
-      const result = await (entry ? editEntry(entry, draft) : logEntry(tracked.project.id, draft));
+      const result = await saveAndClose(() =>
+        entry ? editEntry(entry, draft) : logEntry(tracked.project.id, draft),
+      );
       if (!result.ok) return;
       onSaved(result);
       if (!entry && values.mode !== 'subtract')

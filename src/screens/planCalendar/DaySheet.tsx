@@ -14,7 +14,7 @@ import { formatAmount, formatDate, formatNumber } from '../../domain/format';
 import type { CalendarDay } from '../../domain/planCalendar';
 import { getPlan } from '../../domain/projectPlans';
 import { useExclusiveCallback } from '../../hooks/useExclusiveCallback';
-import { useProjectSnapshot } from '../../hooks/useTrackedProject';
+import { useSheetProject } from '../../hooks/useSheetProject';
 
 function describeDayPlan(day: CalendarDay, unit: string): string {
   if (day.target !== null && day.runningTotal !== null) {
@@ -26,7 +26,7 @@ function describeDayPlan(day: CalendarDay, unit: string): string {
 
 /** Today or a coming day: shows what taking it off, or working it, would do, and applies that. */
 export function DaySheet({ projectId, day }: { projectId: string; day: CalendarDay }) {
-  const tracked = useProjectSnapshot(projectId);
+  const { tracked, saveAndClose } = useSheetProject(projectId);
   const today = useToday();
   const { takeDayOff, cancelDayOff } = useActions();
   const { close } = useOverlayLayer();
@@ -38,10 +38,11 @@ export function DaySheet({ projectId, day }: { projectId: string; day: CalendarD
     ? removeDayOff(tracked, date, today)
     : addDaysOff(tracked, [date], today);
 
-  const applyChange = useExclusiveCallback(async () => {
-    if (await (isDayOff ? cancelDayOff(projectId, date) : takeDayOff(projectId, date, isShared)))
-      close();
-  });
+  const applyChange = useExclusiveCallback(() =>
+    saveAndClose(() =>
+      isDayOff ? cancelDayOff(projectId, date) : takeDayOff(projectId, date, isShared),
+    ),
+  );
 
   function openEntrySheet() {
     openOverlay(<EntrySheet projectId={projectId} />);

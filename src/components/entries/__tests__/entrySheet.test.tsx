@@ -54,6 +54,17 @@ describe('a new entry', () => {
     expect(getTopLayer().getByLabelText('Amount')).toHaveDisplayValue('18');
   });
 
+  it('sets progress from the current amount after an Undo beneath the sheet', async () => {
+    const { keyValueStore } = await renderHome();
+    await press('+5 pages, Essay');
+    await press('Custom amount, Essay');
+    await press('Undo');
+    await press('Set progress', 'radio');
+    await enterText('Amount', '20');
+    await press('Save');
+    expect(await readStoredEntries(keyValueStore)).toMatchObject([{ amount: 20 }]);
+  });
+
   it.each([
     ['60 000', 60_000],
     ['60,000', 60_000],
