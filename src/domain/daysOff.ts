@@ -1,8 +1,7 @@
 import type { TrackedProject } from './appData';
 import { type CalendarDate, getWeekday, isInRange, toDayNumber } from './calendar';
 import { formatWeekday } from './format';
-import { getLedger } from './projectPlans';
-import { findChangeFailure } from './projectRules';
+import { validateProjectChange } from './projectRules';
 import { createFailure, createSuccess, type Result } from './result';
 import type { Project } from './schemas';
 
@@ -15,13 +14,11 @@ export interface SharedDaysOff {
 
 /** Keeps `baselineDate`: days off are not a new plan. */
 function replaceOffDates(
-  { project, entries }: TrackedProject,
+  tracked: TrackedProject,
   offDates: CalendarDate[],
   today: CalendarDate,
 ): Result<Project> {
-  const changed = { ...project, offDates };
-  const { netAmount } = getLedger(entries, today);
-  return findChangeFailure(changed, project, netAmount, today) ?? createSuccess(changed);
+  return validateProjectChange(tracked, { ...tracked.project, offDates }, today);
 }
 
 /** Adds `dates` as specific days off. When all are already off, the result is the same object. */

@@ -3,7 +3,7 @@ import { type AppData, findFocusProject, type Moment, type TrackedProject } from
 import type { CalendarDate } from './calendar';
 import { sumProgress } from './entries';
 import { WHOLE_NUMBER_MESSAGE } from './forms';
-import { sumAmounts } from './ledger';
+import { getLedger } from './projectPlans';
 import {
   findAmountFailure,
   findScheduleFailure,
@@ -145,11 +145,12 @@ function listFailures(
       ({ field }) => field !== 'baselineDate' && field !== 'initialDone',
     ),
   ];
+  const loggedAmount = previous ? getLedger(previous.entries, today).netAmount : 0;
   const areValid = (fields: string[]) =>
     fieldFailures.every(({ field }) => !fields.includes(field ?? ''));
   return [
     ...fieldFailures,
-    areValid(AMOUNT_FIELDS) && findAmountFailure(project, sumAmounts(previous?.entries ?? [])),
+    areValid(AMOUNT_FIELDS) && findAmountFailure(project, loggedAmount),
     areValid(SCHEDULE_FIELDS) && findScheduleFailure(project, previous?.project ?? null, today),
   ]
     .filter((failure) => !!failure)

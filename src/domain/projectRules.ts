@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import type { TrackedProject } from './appData';
 import {
   type CalendarDate,
   getEnterableRange,
@@ -9,9 +10,10 @@ import {
 } from './calendar';
 import { formatCount, formatNumber } from './format';
 import { MAX_DATE_DISTANCE_YEARS } from './limits';
-import { createFailure, type Failure } from './result';
+import { getLedger } from './projectPlans';
+import { createFailure, createSuccess, type Failure, type Result } from './result';
 import { type Project, projectSchema } from './schemas';
-import { countWorkdays, createSchedule } from './workdays';
+import { countWorkdays, getSchedule } from './workdays';
 
 export const DATE_LIMIT_MESSAGE = `Choose a date within ${MAX_DATE_DISTANCE_YEARS} years of today.`;
 
@@ -78,7 +80,7 @@ export function findScheduleFailure(
     return createFailure('The start cannot be after the deadline.', 'startDate');
   }
   const workdayCount = countWorkdays(
-    createSchedule(project),
+    getSchedule(project),
     toDayNumber(getLaterDate(today, project.startDate)),
     toDayNumber(project.deadline),
   );
@@ -128,4 +130,14 @@ export function findChangeFailure(
     findAmountFailure(project, loggedAmount) ??
     findScheduleFailure(project, previous, today)
   );
+}
+
+/** Accepts `project` as the next state of `tracked` unless `findChangeFailure` refuses it. */
+export function validateProjectChange(
+  tracked: TrackedProject,
+  project: Project,
+  today: CalendarDate,
+): Result<Project> {
+  const { netAmount } = getLedger(tracked.entries, today);
+  return findChangeFailure(project, tracked.project, netAmount, today) ?? createSuccess(project);
 }

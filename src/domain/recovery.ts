@@ -3,7 +3,7 @@ import { computeBaseline } from './baseline';
 import type { CalendarDate } from './calendar';
 import { isBehind, computeDailyTarget, computePlanFromLedger, type Plan } from './plan';
 import { getLedger, getPlan } from './projectPlans';
-import { findChangeFailure } from './projectRules';
+import { validateProjectChange } from './projectRules';
 import { applyRecoveryChange, type RecoveryChange } from './recoveryChange';
 import { compareOutcomes, compareRisks, hasTimeLeft, isOnTrack, listGoals } from './recoveryGoals';
 import { listCandidateChanges, type SearchContext } from './recoverySearch';
@@ -51,15 +51,14 @@ function listHelpfulOptions(context: SearchContext): RecoveryOption[] {
 
 /** The valid `options` with the least urgent risk. Validation is slow, so it stops at three. */
 function selectBestOptions(
-  { tracked, ledger, today }: SearchContext,
+  { tracked, today }: SearchContext,
   options: readonly RecoveryOption[],
 ): RecoveryOption[] {
   const rankedOptions = [...options].sort((first, second) => compareRisks(first.plan, second.plan));
   const bestOptions = new Set<RecoveryOption>();
   for (const option of rankedOptions) {
     if (bestOptions.size === MAX_OPTION_COUNT) break;
-    const failure = findChangeFailure(option.project, tracked.project, ledger.netAmount, today);
-    if (!failure) bestOptions.add(option);
+    if (validateProjectChange(tracked, option.project, today).ok) bestOptions.add(option);
   }
   return options.filter((option) => bestOptions.has(option));
 }

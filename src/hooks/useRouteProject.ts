@@ -1,7 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import type { TrackedProject } from '../domain/appData';
+import { useLastDefined } from './useLastDefined';
 import { useTrackedProject } from './useTrackedProject';
 
 /**
@@ -12,12 +13,10 @@ export function useRouteProject(projectId: string): TrackedProject | undefined {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const tracked = useTrackedProject(projectId);
-  const [lastTracked, setLastTracked] = useState(tracked);
-  if (tracked && tracked !== lastTracked) setLastTracked(tracked);
 
   const isDeleted = tracked === undefined;
   useEffect(() => {
     if (isDeleted && isFocused) navigation.goBack();
   }, [isDeleted, isFocused, navigation]);
-  return tracked ?? lastTracked;
+  return useLastDefined(tracked);
 }

@@ -1,11 +1,13 @@
 import type { TrackedProject } from '../domain/appData';
+import { sumProgress } from '../domain/entries';
 import { formatNumber } from '../domain/format';
-import { compareEntries, sumAmounts } from '../domain/ledger';
+import { compareEntries } from '../domain/ledger';
 import { isSorted } from '../domain/sorting';
 
-function findProjectInconsistency({ project, entries }: TrackedProject): string | null {
+function findProjectInconsistency(tracked: TrackedProject): string | null {
+  const { project, entries } = tracked;
   const { initialDone, totalAmount } = project;
-  const invalidAmount = [initialDone, initialDone + sumAmounts(entries)].find(
+  const invalidAmount = [initialDone, sumProgress(tracked)].find(
     (amount) => amount < 0 || amount > totalAmount,
   );
   if (invalidAmount !== undefined) {

@@ -1,9 +1,8 @@
 import type { TrackedProject } from '../domain/appData';
 import type { CalendarDate } from '../domain/calendar';
 import { addDaysOff, removeDayOff } from '../domain/daysOff';
-import { sumAmounts } from '../domain/ledger';
 import { getPlan } from '../domain/projectPlans';
-import { findChangeFailure } from '../domain/projectRules';
+import { validateProjectChange } from '../domain/projectRules';
 import { shareDaysOffWithOthers, updateProjects } from '../domain/projects';
 import { applyRecoveryChange, type RecoveryChange } from '../domain/recovery';
 import { createFailure, createSuccess, type Result } from '../domain/result';
@@ -43,16 +42,9 @@ export function createPlanActions(core: StoreCore) {
 
   return {
     applyRecovery(projectId: string, change: RecoveryChange): Promise<Result<unknown>> {
-      return changePlan(projectId, 'Plan updated', (tracked, today) => {
-        const project = applyRecoveryChange(tracked, change, today);
-        const failure = findChangeFailure(
-          project,
-          tracked.project,
-          sumAmounts(tracked.entries),
-          today,
-        );
-        return failure ?? createSuccess(project);
-      });
+      return changePlan(projectId, 'Plan updated', (tracked, today) =>
+        validateProjectChange(tracked, applyRecoveryChange(tracked, change, today), today),
+      );
     },
 
     /** @param isShared Also adds the day off to every other active project that can take it. */

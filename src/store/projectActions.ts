@@ -91,7 +91,7 @@ export function createProjectActions(core: StoreCore, deviceSync: DeviceSync) {
       return createSuccess(result.value.project);
     },
 
-    async setProjectStatus(projectId: string, status: Project['status']): Promise<boolean> {
+    async setProjectStatus(projectId: string, status: Project['status']): Promise<void> {
       const result = await core.runProjectChange(projectId, ({ project }, data, moment) =>
         createSuccess({
           data: changeStatus(data, project, status, moment),
@@ -99,11 +99,10 @@ export function createProjectActions(core: StoreCore, deviceSync: DeviceSync) {
           project,
         }),
       );
-      if (!result.ok || result.value.project.status === status) return false;
+      if (!result.ok || result.value.project.status === status) return;
       if (status === 'completed') haptics.playSuccess();
       const message = `${result.value.project.name} ${STATUS_MESSAGES[status]}`;
       core.showToast({ tone: 'success', message, action: createUndoAction(core, result.value) });
-      return true;
     },
 
     async focusProject(projectId: string): Promise<void> {
@@ -129,13 +128,12 @@ export function createProjectActions(core: StoreCore, deviceSync: DeviceSync) {
       );
     },
 
-    async deleteProject(projectId: string): Promise<boolean> {
+    async deleteProject(projectId: string): Promise<void> {
       const result = await core.runProjectChange(projectId, ({ project }, data, { today }) =>
         createSuccess({ data: deleteProject(data, project, today), project }),
       );
       if (result.ok)
         core.showToast({ tone: 'deleted', message: `${result.value.project.name} deleted` });
-      return result.ok;
     },
   };
 }

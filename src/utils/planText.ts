@@ -146,6 +146,9 @@ export function describeAdvice(project: Project, plan: Plan, today: CalendarDate
 }
 
 /** `39 of 120 pages` */
-export function describeProgress(project: Project, done: number): string {
+export function describeProgress(
+  project: Pick<Project, 'totalAmount' | 'unit'>,
+  done: number,
+): string {
   return `${formatNumber(done)} of ${formatAmount(project.totalAmount, project.unit)}`;
 }

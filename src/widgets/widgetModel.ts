@@ -1,9 +1,10 @@
 import { RISK_LABELS } from '../constants/riskLabels';
 import type { CalendarDate } from '../domain/calendar';
-import { formatAmount, formatDate, formatNumber } from '../domain/format';
+import { formatDate, formatNumber } from '../domain/format';
 import type { Risk } from '../domain/plan';
 import type { WidgetDay, WidgetSnapshot } from '../domain/widgetSnapshot';
 import { createProjectUrl, HOME_URL } from '../utils/deepLinks';
+import { describeProgress } from '../utils/planText';
 import { describeWidgetDay, type DayDescription } from './dayDescription';
 import { RISK_ICONS, type WidgetIcon } from './widgetIcons';
 
@@ -60,7 +61,7 @@ export const OUT_OF_DATE_MODEL: MessageModel = {
 };
 
 function createProjectModel(snapshot: WidgetSnapshot, day: WidgetDay, url: string): ProjectModel {
-  const { name, unit, done, totalAmount, deadline } = snapshot;
+  const { name, done, totalAmount, deadline } = snapshot;
   const description = describeWidgetDay(snapshot, day);
   const riskLabel = RISK_LABELS[day.risk];
   const deadlineText = formatDate(deadline, 'short', day.date);
@@ -70,7 +71,7 @@ function createProjectModel(snapshot: WidgetSnapshot, day: WidgetDay, url: strin
     name,
     formatDate(day.date, 'long', day.date),
     description.summary,
-    `${formatNumber(done)} of ${formatAmount(totalAmount, unit)} done`,
+    `${describeProgress(snapshot, done)} done`,
     riskLabel,
     dueText,
   ];

@@ -6,16 +6,15 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAppState } from '../../contexts/StoreContext';
 import type { TrackedProject } from '../../domain/appData';
+import { useLastDefined } from '../../hooks/useLastDefined';
 import { HistoryList } from './HistoryList';
 import { ProjectFilter } from './ProjectFilter';
 
 /** The projects, not updated while History is hidden, so that logging elsewhere does not render it. */
 function useVisibleProjects(): readonly TrackedProject[] {
   const isFocused = useIsFocused();
-  const projects = useAppState((state) => (isFocused ? state.data.projects : null));
-  const [lastProjects, setLastProjects] = useState(projects ?? []);
-  if (projects && projects !== lastProjects) setLastProjects(projects);
-  return projects ?? lastProjects;
+  const projects = useAppState((state) => (isFocused ? state.data.projects : undefined));
+  return useLastDefined(projects) ?? [];
 }
 
 export function HistoryScreen() {
